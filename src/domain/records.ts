@@ -1,0 +1,52 @@
+import { RACE_DISTANCE_M, RACES } from './races';
+import type { Run } from './run';
+import type { Effort } from './units';
+
+export const RECORD_KINDS = ['longestRun', 'fastestPace', ...RACES] as const;
+
+export type RecordKind = (typeof RECORD_KINDS)[number];
+
+/** The run that holds each record, or null where no run qualifies. */
+export type PersonalRecords = Record<RecordKind, Run | null>;
+
+export interface BeatenRecord {
+  kind: RecordKind;
+  run: Run;
+  previousRun: Run;
+}
+
+export const FASTEST_PACE_MIN_DISTANCE_M = 1000;
+
+const KINDS_BY_PRIORITY: RecordKind[] = [...[...RACES].reverse(), 'longestRun', 'fastestPace'];
+
+/** Returns the whole seconds that `raceDistanceM` takes at the unrounded pace of `effort`. */
+export function calculateRaceTime(effort: Effort, raceDistanceM: number): number {
+  return Math.round((effort.durationS * raceDistanceM) / effort.distanceM);
+}
+
+/** Whether the record is a race time calculated from a longer run. */
+export function isProjectedRecord(kind: RecordKind, run: Run): boolean {
+  return kind !== 'longestRun' && kind !== 'fastestPace' && run.distanceM > RACE_DISTANCE_M[kind];
+}
+
+export function listHeldRecords(records: PersonalRecords, runId: string): RecordKind[] {
+  return KINDS_BY_PRIORITY.filter((kind) => records[kind]?.id === runId);
+}
+
+function beatsRecord(kind: RecordKind, run: Run, previousRun: Run): boolean {
+  if (kind === 'longestRun') return run.distanceM > previousRun.distanceM;
+  return run.durationS / run.distanceM < previousRun.durationS / previousRun.distanceM;
+}
+
+/** Lists the records that improved, highest priority first. A first record or a tie is omitted. */
+export function listBeatenRecords(
+  previousRecords: PersonalRecords,
+  currentRecords: PersonalRecords,
+): BeatenRecord[] {
+  return KINDS_BY_PRIORITY.flatMap((kind) => {
+    const run = currentRecords[kind];
+    const previousRun = previousRecords[kind];
+    const isBeaten = run && previousRun && beatsRecord(kind, run, previousRun);
+    return isBeaten ? [{ kind, run, previousRun }] : [];
+  });
+}
