@@ -1,0 +1,2 @@
+// moment ships no declarations for its locale modules.
+declare module 'moment/locale/*';
