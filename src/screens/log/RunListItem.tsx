@@ -1,0 +1,93 @@
+import { memo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { RunRow } from '../../components/RunRow';
+import { Touchable } from '../../components/Touchable';
+import type { Run } from '../../domain/run';
+import { useColors } from '../../theme/ThemeProvider';
+import { COMPACT_FONT_SCALE, radii } from '../../theme/tokens';
+
+interface RunListItemProps {
+  run: Run;
+  holdsRecord: boolean;
+  onOpen: (runId: string) => void;
+  onDelete: (runId: string) => void;
+}
+
+/** A run that reveals its Delete button when swiped. */
+export const RunListItem = memo(function RunListItem({
+  run,
+  holdsRecord,
+  onOpen,
+  onDelete,
+}: RunListItemProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  function renderDeleteAction(): ReactNode {
+    return (
+      <View style={styles.actionSlot}>
+        {isRevealed && (
+          <Touchable
+            onPress={() => onDelete(run.id)}
+            style={[styles.action, { backgroundColor: colors.danger }]}
+          >
+            <Icon name="trash" size={22} color="onPrimary" />
+            <AppText
+              variant="caption"
+              weight="semibold"
+              color="onPrimary"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
+              {t('common.delete')}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <Swipeable
+      renderRightActions={renderDeleteAction}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      onSwipeableClose={() => setIsRevealed(false)}
+      containerStyle={styles.container}
+    >
+      <Card style={styles.card}>
+        <RunRow
+          run={run}
+          holdsRecord={holdsRecord}
+          onPress={isRevealed ? undefined : () => onOpen(run.id)}
+          accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+          onAccessibilityAction={({ nativeEvent }) => {
+            if (nativeEvent.actionName === 'delete') onDelete(run.id);
+          }}
+        />
+      </Card>
+    </Swipeable>
+  );
+});
+
+const styles = StyleSheet.create({
+  container: { overflow: 'visible' },
+  card: { padding: 0 },
+  actionSlot: { width: 88 },
+  // The button extends under the card's rounded corners.
+  action: {
+    flex: 1,
+    marginLeft: -radii.card,
+    paddingLeft: radii.card,
+    borderTopRightRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

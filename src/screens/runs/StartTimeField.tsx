@@ -1,0 +1,91 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Caption } from '../../components/Caption';
+import { Chip } from '../../components/Chip';
+import { DateTimeChip } from '../../components/form/DateTimeChip';
+import { FieldError } from '../../components/form/FieldError';
+import { layout } from '../../components/layoutStyles';
+import { addDays } from '../../domain/dates';
+import type { PlanDay } from '../../domain/planDay';
+import {
+  getStartDate,
+  setStartDate,
+  setWallClock,
+  toWallClock,
+  type StartTime,
+} from '../../domain/startTime';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFormField } from '../../hooks/useAppForm';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { RunForm } from './useRunForm';
+
+interface StartTimeFieldProps {
+  form: RunForm;
+  initialPlanDay: PlanDay | null;
+}
+
+export function StartTimeField({ form, initialPlanDay }: StartTimeFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { today, formatDate, formatClockTime } = useFormatters();
+  const { value: startedAt, error, onChange } = useFormField(form, 'startedAt');
+  const planDayField = useFormField(form, 'planDayId');
+  const [hasClearedWorkout, setHasClearedWorkout] = useState(false);
+  const date = getStartDate(startedAt);
+  const presets = [
+    { label: t('run.today'), date: today },
+    { label: t('run.yesterday'), date: addDays(today, -1) },
+  ];
+  const unlinkMessage =
+    hasClearedWorkout && planDayField.value === null ? t('run.workoutCleared') : undefined;
+  useAnnouncement(unlinkMessage);
+
+  function changeStartTime(nextStartedAt: StartTime): void {
+    const nextDate = getStartDate(nextStartedAt);
+    const isWorkoutDate =
+      planDayField.value === initialPlanDay?.id && nextDate === initialPlanDay.date;
+    if (planDayField.value !== null && nextDate !== date && !isWorkoutDate) {
+      planDayField.onChange(null);
+      setHasClearedWorkout(true);
+    }
+    onChange(nextStartedAt);
+    void form.trigger('startedAt');
+  }
+
+  return (
+    <View style={layout.tightStack}>
+      <View style={layout.wrappingRow}>
+        {presets.map((preset) => (
+          <Chip
+            key={preset.label}
+            label={preset.label}
+            isSelected={preset.date === date}
+            onPress={() => changeStartTime(setStartDate(startedAt, preset.date))}
+            style={styles.chip}
+          />
+        ))}
+        <DateTimeChip
+          mode="datetime"
+          label={t('run.dateAndTime')}
+          text={`${formatDate(date, 'short')}, ${formatClockTime(startedAt)}`}
+          value={toWallClock(startedAt)}
+          maxDate={date > today ? date : today}
+          isSelected={presets.every((preset) => preset.date !== date)}
+          onChange={(wallClock) => changeStartTime(setWallClock(startedAt, wallClock))}
+          style={styles.chip}
+        />
+      </View>
+      <FieldError message={error} />
+      {unlinkMessage !== undefined && (
+        <Caption weight="semibold" color="accent">
+          {unlinkMessage}
+        </Caption>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1 },
+});

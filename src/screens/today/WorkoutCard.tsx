@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Caption } from '../../components/Caption';
+import { Card } from '../../components/Card';
+import { DayStatusBadge } from '../../components/DayStatusBadge';
+import { WORKOUT_APPEARANCE } from '../../components/iconAppearances';
+import { ItemSummary } from '../../components/ItemSummary';
+import { Touchable } from '../../components/Touchable';
+import { getWeekIndex } from '../../domain/plan';
+import { useFormatters } from '../../hooks/useFormatters';
+import { describeEffort, describeWorkout } from '../../i18n/descriptions';
+import type { TodayWorkout } from '../../store/todayApi';
+
+interface WorkoutCardProps {
+  workout: TodayWorkout;
+}
+
+export function WorkoutCard({ workout: { plan, day, run } }: WorkoutCardProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatters = useFormatters();
+  const isRestDay = day.type === 'rest';
+  const weekText = t('plans.weekOfTotal', {
+    week: getWeekIndex(plan, day.date) + 1,
+    total: plan.weeks,
+  });
+  const note = day.note || (isRestDay ? t('today.restMessage') : '');
+  const isPending = day.status === 'pending';
+  const planText = isPending ? `${plan.name} · ${weekText}` : plan.name;
+
+  return (
+    <Card>
+      <Touchable onPress={() => navigation.navigate('PlanDetail', { planId: plan.id })}>
+        <ItemSummary
+          {...WORKOUT_APPEARANCE[day.type]}
+          title={isRestDay ? t('today.restDay') : describeWorkout(day, t, formatters)}
+          subtitle={run ? describeEffort(run, t, formatters) : planText}
+          badge={!isPending && <DayStatusBadge status={day.status} />}
+          hasChevron={isPending}
+        />
+      </Touchable>
+      {isPending && note !== '' && <Caption numberOfLines={3}>{note}</Caption>}
+      {isPending && !isRestDay && (
+        <Button
+          variant="soft"
+          label={t('plans.logWorkout')}
+          onPress={() => navigation.navigate('RunForm', { planDayId: day.id })}
+        />
+      )}
+    </Card>
+  );
+}
