@@ -1,0 +1,92 @@
+import { selectionAsync } from 'expo-haptics';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import DraggableFlatList, {
+  type DragEndParams,
+  type RenderItemParams,
+} from 'react-native-draggable-flatlist';
+
+import { Card } from '../../components/Card';
+import { addDays, type LocalDate } from '../../domain/dates';
+import type { DraftDay } from '../../domain/planDraft';
+import { DraftDayRow, HANDLE_WIDTH } from './DraftDayRow';
+
+interface WeekDayListProps {
+  /** The seven days of one week. */
+  days: DraftDay[];
+  startDate: LocalDate;
+  onMove: (fromIndex: number, toIndex: number) => void;
+  onEditDay: (day: DraftDay) => void;
+  onDraggingChange: (isDragging: boolean) => void;
+}
+
+/** Limits the pan gesture to the handles, so the rest of each row scrolls the page. */
+const DRAG_AREA = { right: 0, width: HANDLE_WIDTH };
+
+export function WeekDayList({
+  days,
+  startDate,
+  onMove,
+  onEditDay,
+  onDraggingChange,
+}: WeekDayListProps): ReactNode {
+  // The list clears its drag offsets only when the order changes, which a drop on a done day does
+  // not cause. Remounting after each drop covers both cases.
+  const [dropCount, setDropCount] = useState(0);
+  const movableIndexes = days.flatMap((day, index) => (day.isDone ? [] : index));
+
+  function handleDragBegin(): void {
+    void selectionAsync();
+    onDraggingChange(true);
+  }
+
+  function handleDragEnd({ from, to }: DragEndParams<DraftDay>): void {
+    onDraggingChange(false);
+    setDropCount(dropCount + 1);
+    if (from !== to) onMove(from, to);
+  }
+
+  function renderDay({ item: day, drag, isActive }: RenderItemParams<DraftDay>): ReactNode {
+    const index = days.findIndex(({ id }) => id === day.id);
+
+    function moveByOffset(offset: -1 | 1): void {
+      const toIndex = movableIndexes[movableIndexes.indexOf(index) + offset];
+      if (toIndex !== undefined) onMove(index, toIndex);
+    }
+
+    return (
+      <DraftDayRow
+        day={day}
+        date={addDays(startDate, index)}
+        hasDivider={index > 0}
+        isDragging={isActive}
+        onPress={() => onEditDay(day)}
+        onDragStart={drag}
+        onMoveByOffset={moveByOffset}
+      />
+    );
+  }
+
+  return (
+    <Card testID="week-days" style={styles.card}>
+      <DraggableFlatList
+        key={dropCount}
+        data={days}
+        // Rows are memoized by item, but a row's date also depends on these values.
+        extraData={[days, startDate]}
+        keyExtractor={(day) => day.id}
+        renderItem={renderDay}
+        scrollEnabled={false}
+        keyboardShouldPersistTaps="handled"
+        activationDistance={4}
+        dragHitSlop={DRAG_AREA}
+        onDragBegin={handleDragBegin}
+        onDragEnd={handleDragEnd}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, overflow: 'hidden' },
+});
