@@ -34,7 +34,9 @@ function createQueryFunction<Argument, Result>(
   return async (argument, { extra }) => {
     const { connection } = extra as StoreDependencies;
     try {
-      return { data: await connection[access]((database) => operation(database, argument)) };
+      const result = await connection[access]((database) => operation(database, argument));
+      // RTK Query rejects undefined data, which an operation without a result returns.
+      return { data: (result ?? null) as Result };
     } catch (error) {
       return { error: { message: String(error) } };
     }
