@@ -22,7 +22,8 @@ function createProject(platform, testMatch) {
       '/node_modules/@react-native/babel-preset/',
     ],
     moduleNameMapper: {
-      // The published build lacks the worklet transform, which Metro applies to the source.
+      // Metro reads these packages' source. Their published builds lack the worklet transform.
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },

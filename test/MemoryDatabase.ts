@@ -8,7 +8,12 @@ export class MemoryDatabase implements TransactionalDatabase {
   onStatement: (sql: string) => void = () => undefined;
   returnedRowCount = 0;
 
-  private readonly sqlite = new SqliteDatabase();
+  private readonly sqlite: SqliteDatabase;
+
+  /** `filePath` opens a copy of a frozen fixture instead of an in-memory database. */
+  constructor(filePath?: string) {
+    this.sqlite = new SqliteDatabase(filePath);
+  }
 
   async execAsync(sql: string): Promise<void> {
     this.onStatement(sql);

@@ -28,6 +28,7 @@ export function SwitchRow({ label, hint, value, onChange, isDisabled }: SwitchRo
         value={value}
         onValueChange={handleChange}
         disabled={isDisabled}
+        accessibilityState={{ disabled: isDisabled }}
         trackColor={{ false: colors.border, true: colors.secondary }}
         ios_backgroundColor={colors.border}
         thumbColor={colors.onGradient}
