@@ -11,8 +11,12 @@ import { createExtremeJournal } from '../sample/createExtremeJournal';
 import { createLargeJournal } from '../sample/createLargeJournal';
 import { createSampleJournal } from '../sample/createSampleJournal';
 import { getPreviewOption } from './previewOptions';
+import { waitForStorage } from './waitForStorage';
 
 const SAMPLE_VERSION_KEY = 'sampleVersion';
+
+/** Shared between retries, because this page's own worker then holds the files. */
+let storagePromise: Promise<void> | undefined;
 
 function createJournal(sampleName: string): Journal {
   if (sampleName === 'extreme') return createExtremeJournal(getToday());
@@ -44,6 +48,9 @@ async function runUnlessFailing<Result>(
 }
 
 export async function openPreviewDatabase(): Promise<TransactionalDatabase> {
+  storagePromise ??= waitForStorage();
+  await storagePromise;
+
   const sampleName = getPreviewOption('sample');
   const fileName = sampleName === null ? 'footnote.db' : 'sample.db';
   const database = await runUnlessFailing('open', () => openDatabaseAsync(fileName));

@@ -37,7 +37,7 @@ export function Sheet({ label, onClose, footer, children }: SheetProps): ReactNo
 
   return (
     <View
-      aria-modal
+      accessibilityViewIsModal
       role="dialog"
       aria-label={label}
       onAccessibilityEscape={onClose}

@@ -39,7 +39,10 @@ export async function getStreaks(database: Database, today: LocalDate): Promise<
   return calculateStreaks(JSON.parse(epochDays) as number[], today);
 }
 
-/** Ranks by unrounded pace. The earliest run wins a tie. */
+/**
+ * Ranks by unrounded pace; the earliest run wins a tie. `minDistanceM` must be 1000 or a race
+ * distance. It is a SQL literal because it selects a partial index.
+ */
 export async function findFastestRun(
   database: Database,
   minDistanceM: number,
@@ -47,9 +50,9 @@ export async function findFastestRun(
 ): Promise<Run | null> {
   const [run] = await selectRuns(
     database,
-    `INDEXED BY runsByPace WHERE distanceM >= ? AND date <= ?
-     ORDER BY CAST(durationS AS REAL) / distanceM, ${EARLIEST_FIRST} LIMIT 1`,
-    [minDistanceM, endDate ?? SUPPORTED_DATES.endDate],
+    `INDEXED BY runsByPaceFrom${minDistanceM} WHERE distanceM >= ${minDistanceM} AND date <= ?
+     ORDER BY 1.0 * durationS / distanceM, ${EARLIEST_FIRST} LIMIT 1`,
+    [endDate ?? SUPPORTED_DATES.endDate],
   );
   return run ?? null;
 }

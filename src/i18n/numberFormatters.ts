@@ -1,6 +1,12 @@
 import { formatMinutesAndSeconds } from '../domain/duration';
 import { EMPTY_QUANTITY, type QuantityInput } from '../domain/quantityInput';
-import { calculatePace, toDisplayValue, type Effort, type Unit } from '../domain/units';
+import {
+  calculatePace,
+  roundHalfUp,
+  toDisplayValue,
+  type Effort,
+  type Unit,
+} from '../domain/units';
 import type { FormatOptions } from './formatters';
 
 /** `fixed` pads with zeros to that many decimals; `max` drops trailing zeros. */
@@ -48,7 +54,8 @@ export function createNumberFormatters(options: FormatOptions): NumberFormatters
       formatCache.get(cacheKey) ??
       new Intl.NumberFormat(localeTag, { ...PRECISIONS[precision], useGrouping });
     formatCache.set(cacheKey, format);
-    return format.format(value);
+    // Intl on iOS rounds a half to even, so the value is rounded first.
+    return format.format(roundHalfUp(value, PRECISIONS[precision].maximumFractionDigits));
   }
 
   function formatDistanceValue(distanceM: number, precision: Precision = 'fixed2'): string {
@@ -76,7 +83,7 @@ export function createNumberFormatters(options: FormatOptions): NumberFormatters
   return {
     localeTag,
     formatNumber,
-    formatPercent: (ratio) => percentFormat.format(ratio),
+    formatPercent: (ratio) => percentFormat.format(roundHalfUp(ratio, 2)),
     formatDistanceValue,
     formatDistance: (distanceM, precision) =>
       `${formatDistanceValue(distanceM, precision)} ${distanceUnit}`,

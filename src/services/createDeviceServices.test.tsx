@@ -12,6 +12,7 @@ import { IosDatePicker } from './IosDatePicker';
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock('expo-screen-capture', () => ({
   enableAppSwitcherProtectionAsync: jest.fn(),
+  allowScreenCaptureAsync: jest.fn(),
   preventScreenCaptureAsync: jest.fn(),
 }));
 jest.mock('@react-native-community/datetimepicker', () => ({

@@ -11,7 +11,9 @@ import { setScreenPrivacy } from './setScreenPrivacy';
 
 export function createDeviceServices(): Services {
   return {
-    openDatabase: () => openDatabaseAsync('footnote.db'),
+    // A retry or a recreated Android activity opens the file again. A shared connection would be
+    // closed as soon as the earlier JavaScript object is garbage collected.
+    openDatabase: () => openDatabaseAsync('footnote.db', { useNewConnection: true }),
     requestConfirmation,
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
     biometrics: deviceBiometrics,

@@ -56,10 +56,15 @@ export const uiSlice = createSlice({
       state.toast = action.payload;
       state.toastId += 1;
     },
+    /** On iOS, a remount places the toast above a modal that opened after it. */
+    remountToast: (state) => {
+      state.toastId += 1;
+    },
     hideToast: (state) => {
       state.toast = null;
     },
   },
 });
 
-export const { setClock, setStatsDayCount, setLogMonth, showToast, hideToast } = uiSlice.actions;
+export const { setClock, setStatsDayCount, setLogMonth, showToast, remountToast, hideToast } =
+  uiSlice.actions;

@@ -4,6 +4,8 @@ import { buildGear, buildRun } from '../../dev/sample/builders';
 import { listAllRuns } from '../../src/database/runRepository';
 import { getSettings } from '../../src/database/settingsRepository';
 import { TODAY } from '../clock';
+import { createBackupFile } from '../fakeServices';
+import validBackup from '../fixtures/backup-v1.json';
 import { renderApp, setAppState } from '../renderApp';
 import {
   enterRun,
@@ -125,6 +127,21 @@ describe('an unlocked journal', () => {
     await pressButton('Unlock');
 
     expect(screen.getByLabelText('Distance')).toHaveDisplayValue('7.42');
+  });
+
+  test('defers the import confirmation when it locked during the file picker', async () => {
+    const { services } = await renderLockedApp(['success', 'failure', 'success']);
+    let resolveFile;
+    services.files.pickFile.mockReturnValue(new Promise((resolve) => (resolveFile = resolve)));
+    await openSection('Backup');
+    await pressButton('Import JSON');
+
+    await suspendApp(60_000);
+    await performAction(() => resolveFile(createBackupFile(JSON.stringify(validBackup))));
+    expect(services.requestConfirmation).not.toHaveBeenCalled();
+    await pressButton('Unlock');
+
+    expect(screen.getByText('Backup restored')).toBeOnTheScreen();
   });
 
   test('ignores a confirmation that is answered after it has locked', async () => {

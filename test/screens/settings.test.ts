@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo, ActionSheetIOS } from 'react-native';
 
 import { buildRun } from '../../dev/sample/builders';
 import { listAllRuns } from '../../src/database/runRepository';
@@ -50,6 +51,19 @@ test('a language applies at once and is kept between launches', async () => {
   await relaunchApp(services);
 
   expect(screen.getByText('Guten Morgen · Samstag, 9. Januar')).toBeOnTheScreen();
+});
+
+test('with VoiceOver, a picker offers its options in the system’s action sheet', async () => {
+  await renderApp();
+  await openSection('Settings');
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
+  jest
+    .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
+    .mockImplementation(({ options }, onSelect) => onSelect(options.indexOf('Français')));
+
+  await pressButton('Language: English');
+
+  expect(screen.getByText('Réglages')).toBeOnTheScreen();
 });
 
 test('the language does not change the week start', async () => {

@@ -17,7 +17,7 @@ interface FormScreenProps {
   saveLabel: string;
   actions: FormActions;
   onSave: () => Promise<unknown>;
-  isScrollEnabled?: boolean;
+
   children: ReactNode;
 }
 
@@ -27,7 +27,6 @@ export function FormScreen({
   saveLabel,
   actions,
   onSave,
-  isScrollEnabled,
   children,
 }: FormScreenProps): ReactNode {
   const colors = useColors();
@@ -40,7 +39,6 @@ export function FormScreen({
       <KeyboardAwareScrollView
         bottomOffset={footerHeight - insets.bottom + spacing.xxl}
         keyboardShouldPersistTaps="handled"
-        scrollEnabled={isScrollEnabled}
       >
         <View style={layout.screenContent}>{children}</View>
       </KeyboardAwareScrollView>

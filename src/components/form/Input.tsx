@@ -1,5 +1,5 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useColors } from '../../theme/ThemeProvider';
 import { fonts, maxFontScales, radii, textVariants } from '../../theme/tokens';
@@ -12,10 +12,28 @@ export interface InputProps extends Omit<TextInputProps, 'onBlur' | 'onFocus'> {
 }
 
 /** A themed text box whose border shows focus and errors. */
-export function Input({ label, hasError, onBlur, style, ...inputProps }: InputProps): ReactNode {
+export function Input({
+  label,
+  hasError,
+  onBlur,
+  style,
+  ref,
+  ...inputProps
+}: InputProps): ReactNode {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.surfaceMuted;
+
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    // iOS applies selectTextOnFocus only to programmatic focus, not to a tap or autoFocus.
+    if (Platform.OS === 'ios' && inputProps.selectTextOnFocus) {
+      inputRef.current?.setSelection(0, inputProps.value?.length ?? 0);
+    }
+  }
 
   function handleBlur(): void {
     setIsFocused(false);
@@ -24,11 +42,12 @@ export function Input({ label, hasError, onBlur, style, ...inputProps }: InputPr
 
   return (
     <TextInput
+      ref={inputRef}
       aria-label={label}
       maxFontSizeMultiplier={maxFontScales.body}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
-      onFocus={() => setIsFocused(true)}
+      onFocus={handleFocus}
       onBlur={handleBlur}
       style={[
         styles.input,

@@ -1,8 +1,16 @@
 import { selectionAsync } from 'expo-haptics';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
+import { useActionSheet } from '../../hooks/useActionSheet';
 import { useIsCovered } from '../../hooks/useIsCovered';
 import { useColors } from '../../theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/tokens';
@@ -44,15 +52,20 @@ export function Select<Value>({
   const dropdownRef = useRef<IDropdownRef>(null);
   const [isOpen, setIsOpen] = useState(false);
   const isCovered = useIsCovered();
+  const showActionSheet = useActionSheet();
   const selectedLabel = options.find((option) => option.value === value)?.label ?? '';
 
   useEffect(() => {
     if (isCovered) dropdownRef.current?.close();
   }, [isCovered]);
 
-  function openMenu(): void {
+  async function openMenu(): Promise<void> {
     Keyboard.dismiss();
-    dropdownRef.current?.open();
+    // The dropdown's menu is one element to VoiceOver, so its options cannot be reached there.
+    const usesVoiceOver =
+      Platform.OS === 'ios' && (await AccessibilityInfo.isScreenReaderEnabled());
+    if (usesVoiceOver) showActionSheet(label, options, selectOption);
+    else dropdownRef.current?.open();
   }
 
   function selectOption(option: SelectOption<Value>): void {

@@ -66,8 +66,14 @@ CREATE TABLE runs (
 CREATE UNIQUE INDEX singleRunPerPlanDay ON runs (planDayId) WHERE planDayId IS NOT NULL;
 CREATE INDEX runsByDate ON runs (date, distanceM);
 CREATE INDEX runsByDistance ON runs (distanceM);
-CREATE INDEX runsByPace ON runs (CAST(durationS AS REAL) / distanceM, distanceM);
 CREATE INDEX runsByGear ON runs (gearId, distanceM);
+
+-- One index per pace record, so that each record is the first entry of its index.
+CREATE INDEX runsByPaceFrom1000 ON runs (1.0 * durationS / distanceM) WHERE distanceM >= 1000;
+CREATE INDEX runsByPaceFrom5000 ON runs (1.0 * durationS / distanceM) WHERE distanceM >= 5000;
+CREATE INDEX runsByPaceFrom10000 ON runs (1.0 * durationS / distanceM) WHERE distanceM >= 10000;
+CREATE INDEX runsByPaceFrom21097 ON runs (1.0 * durationS / distanceM) WHERE distanceM >= 21097;
+CREATE INDEX runsByPaceFrom42195 ON runs (1.0 * durationS / distanceM) WHERE distanceM >= 42195;
 
 CREATE TABLE goals (
   id TEXT PRIMARY KEY,

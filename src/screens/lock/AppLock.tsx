@@ -1,34 +1,16 @@
-import { useEffect, useMemo, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { layout } from '../../components/layoutStyles';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { CoveredContext } from '../../hooks/useIsCovered';
-import { ServicesContext, useServices } from '../../hooks/useServices';
-import type { Services } from '../../services/Services';
+import { ServicesContext } from '../../hooks/useServices';
 import { LockScreen } from './LockScreen';
+import { useGuardedServices } from './useGuardedServices';
 import { useLockState } from './useLockState';
 
-/** A system dialog stays above the lock screen, so its answer is ignored while locked. */
-function useGuardedServices(isLocked: boolean): Services {
-  const services = useServices();
-  const isLockedRef = useRef(isLocked);
-  useEffect(() => {
-    isLockedRef.current = isLocked;
-  }, [isLocked]);
-
-  return useMemo(
-    () => ({
-      ...services,
-      requestConfirmation: async (request) =>
-        (await services.requestConfirmation(request)) && !isLockedRef.current,
-    }),
-    [services],
-  );
-}
-
-/** Mounted after any open modal, and therefore presented above it. */
+/** Appears above every modal that is open when it mounts. */
 function TopmostLayer({ children }: PropsWithChildren): ReactNode {
   if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (
@@ -47,8 +29,8 @@ function TopmostLayer({ children }: PropsWithChildren): ReactNode {
 export function AppLock({ children }: PropsWithChildren): ReactNode {
   const lockEnabled = useAppSelector((state) => state.settings.lockEnabled);
   const { isLocked, isForeground, unlockJournal } = useLockState(lockEnabled);
-  const services = useGuardedServices(isLocked);
   const isCovered = isLocked || (lockEnabled && !isForeground);
+  const services = useGuardedServices(isCovered);
 
   useEffect(() => {
     services.setScreenPrivacy(lockEnabled).catch((error: unknown) => {
@@ -70,7 +52,7 @@ export function AppLock({ children }: PropsWithChildren): ReactNode {
         <ServicesContext value={services}>{children}</ServicesContext>
       </View>
       {isCovered && (
-        <TopmostLayer>
+        <TopmostLayer key={String(isLocked)}>
           <LockScreen isLocked={isLocked} isForeground={isForeground} onUnlock={unlockJournal} />
         </TopmostLayer>
       )}

@@ -38,7 +38,6 @@ export function PlanEditor({ title, detail }: PlanEditorProps): ReactNode {
   const actions = useFormActions(isDirty);
   const startDate = useWatch({ control: form.control, name: 'startDate' });
   const [editedDay, setEditedDay] = useState<DraftDay | null>(null);
-  const [isDragging, setIsDragging] = useState(false);
 
   async function handleSave(values: Pick<PlanDraft, 'name' | 'startDate'>): Promise<void> {
     const plan = await savePlan({ ...values, id, days }).unwrap();
@@ -60,7 +59,6 @@ export function PlanEditor({ title, detail }: PlanEditorProps): ReactNode {
           saveLabel={t('plans.save')}
           actions={actions}
           onSave={form.handleSubmit(handleSave)}
-          isScrollEnabled={!isDragging}
         >
           <PlanScheduleFields form={form} days={days} onDaysChange={setDays} />
           <WeekEditor
@@ -69,7 +67,6 @@ export function PlanEditor({ title, detail }: PlanEditorProps): ReactNode {
             initialWeekIndex={detail ? getWeekIndex(detail.plan, today) : 0}
             onDaysChange={setDays}
             onEditDay={setEditedDay}
-            onDraggingChange={setIsDragging}
           />
         </FormScreen>
       </View>

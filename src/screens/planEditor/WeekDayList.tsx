@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
@@ -17,33 +17,33 @@ interface WeekDayListProps {
   startDate: LocalDate;
   onMove: (fromIndex: number, toIndex: number) => void;
   onEditDay: (day: DraftDay) => void;
-  onDraggingChange: (isDragging: boolean) => void;
 }
 
 /** Limits the pan gesture to the handles, so the rest of each row scrolls the page. */
 const DRAG_AREA = { right: 0, width: HANDLE_WIDTH };
 
-export function WeekDayList({
-  days,
-  startDate,
-  onMove,
-  onEditDay,
-  onDraggingChange,
-}: WeekDayListProps): ReactNode {
+export function WeekDayList({ days, startDate, onMove, onEditDay }: WeekDayListProps): ReactNode {
   // The list clears its drag offsets only when the order changes, which a drop on a done day does
   // not cause. Remounting after each drop covers both cases.
   const [dropCount, setDropCount] = useState(0);
+  const isHeldRef = useRef(false);
   const movableIndexes = days.flatMap((day, index) => (day.isDone ? [] : index));
 
   function handleDragBegin(): void {
     void selectionAsync();
-    onDraggingChange(true);
+    isHeldRef.current = true;
   }
 
   function handleDragEnd({ from, to }: DragEndParams<DraftDay>): void {
-    onDraggingChange(false);
     setDropCount(dropCount + 1);
     if (from !== to) onMove(from, to);
+  }
+
+  /** The list never ends a drag whose touch the system cancelled, so the next touch does. */
+  function endCancelledDrag(): boolean {
+    if (isHeldRef.current) setDropCount(dropCount + 1);
+    isHeldRef.current = false;
+    return false;
   }
 
   function renderDay({ item: day, drag, isActive }: RenderItemParams<DraftDay>): ReactNode {
@@ -68,7 +68,11 @@ export function WeekDayList({
   }
 
   return (
-    <Card testID="week-days" style={styles.card}>
+    <Card
+      testID="week-days"
+      onStartShouldSetResponderCapture={endCancelledDrag}
+      style={styles.card}
+    >
       <DraggableFlatList
         key={dropCount}
         data={days}
@@ -81,6 +85,9 @@ export function WeekDayList({
         activationDistance={4}
         dragHitSlop={DRAG_AREA}
         onDragBegin={handleDragBegin}
+        onRelease={() => {
+          isHeldRef.current = false;
+        }}
         onDragEnd={handleDragEnd}
       />
     </Card>

@@ -30,7 +30,6 @@ interface WeekEditorProps {
   initialWeekIndex: number;
   onDaysChange: (days: DraftDay[]) => void;
   onEditDay: (day: DraftDay) => void;
-  onDraggingChange: (isDragging: boolean) => void;
 }
 
 export function WeekEditor({
@@ -39,7 +38,6 @@ export function WeekEditor({
   initialWeekIndex,
   onDaysChange,
   onEditDay,
-  onDraggingChange,
 }: WeekEditorProps): ReactNode {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
@@ -95,7 +93,6 @@ export function WeekEditor({
           onDaysChange(moveDay(days, dayOffset + fromIndex, dayOffset + toIndex))
         }
         onEditDay={onEditDay}
-        onDraggingChange={onDraggingChange}
       />
     </View>
   );

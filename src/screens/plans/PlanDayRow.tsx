@@ -50,12 +50,7 @@ export function PlanDayRow({ day, run, height, onPress }: PlanDayRowProps): Reac
     >
       <DateTile date={day.date} />
       <View style={layout.fill}>
-        <AppText
-          weight="semibold"
-          numberOfLines={subtitle ? 1 : 2}
-          adjustsFontSizeToFit
-          minimumFontScale={0.7}
-        >
+        <AppText weight="semibold" numberOfLines={subtitle ? 1 : 2}>
           {title}
         </AppText>
         {subtitle !== '' && <Caption numberOfLines={1}>{subtitle}</Caption>}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,9 +12,11 @@ import { layout } from '../../components/layoutStyles';
 import { Sheet } from '../../components/Sheet';
 import { ValueText } from '../../components/ValueText';
 import type { BeatenRecord } from '../../domain/records';
+import { useAppDispatch } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { describeRecordValue, joinValueAndUnit } from '../../i18n/descriptions';
 import type { ScreenProps } from '../../navigation/routes';
+import { remountToast } from '../../store/uiSlice';
 import { Confetti } from './Confetti';
 import { describeImprovement } from './describeImprovement';
 
@@ -22,6 +24,15 @@ export function NewRecordSheet({ navigation, route }: ScreenProps<'NewRecord'>):
   const { mainRecord, otherRecords } = route.params;
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const dispatch = useAppDispatch();
+
+  useEffect(
+    () =>
+      navigation.addListener('transitionEnd', ({ data }) => {
+        if (!data.closing) dispatch(remountToast());
+      }),
+    [dispatch, navigation],
+  );
 
   function describeRecord({ kind, run }: BeatenRecord): string {
     const value = joinValueAndUnit(describeRecordValue(kind, run, formatters));
