@@ -38,7 +38,7 @@ export function BrowserDatePicker(props: DatePickerProps): ReactNode {
           background: colors.surfaceMuted,
           color: colors.text,
           fontFamily: fonts.bold,
-          fontSize: textVariants.value.fontSize,
+          fontSize: textVariants.heading.fontSize,
         }}
       />
     </PickerModal>

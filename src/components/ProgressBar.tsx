@@ -40,7 +40,11 @@ export function ProgressBar({
         <View
           style={[
             styles.marker,
-            { left: `${expectedProgress * 100}%`, backgroundColor: colors.text },
+            {
+              left: `${expectedProgress * 100}%`,
+              backgroundColor: colors.text,
+              borderColor: colors.surface,
+            },
           ]}
         />
       )}
@@ -50,5 +54,13 @@ export function ProgressBar({
 
 const styles = StyleSheet.create({
   bar: { height: 10, minWidth: 10, borderRadius: radii.pill },
-  marker: { position: 'absolute', top: -3, bottom: -3, width: 2, marginLeft: -2, borderRadius: 1 },
+  marker: {
+    position: 'absolute',
+    top: -5,
+    bottom: -5,
+    width: 5,
+    marginLeft: -3,
+    borderWidth: 1.5,
+    borderRadius: 2,
+  },
 });

@@ -13,6 +13,14 @@ export interface Connection {
   write<Result>(operation: Operation<Result>): Promise<Result>;
 }
 
+const CONNECTION_PRAGMAS = `
+  PRAGMA foreign_keys = ON;
+  -- Overwrites deleted rows, so their text does not remain in the file.
+  PRAGMA secure_delete = ON;
+  -- Large pages need few file reads per index scan, and 16 MB of cache holds 10,000 runs.
+  PRAGMA page_size = 32768;
+  PRAGMA cache_size = -16384;`;
+
 async function runInTransaction<Result>(
   database: TransactionalDatabase,
   operation: Operation<Result>,
@@ -25,8 +33,7 @@ async function runInTransaction<Result>(
 }
 
 export async function openConnection(database: TransactionalDatabase): Promise<Connection> {
-  // secure_delete overwrites deleted rows, so their text does not remain in the file.
-  await database.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+  await database.execAsync(CONNECTION_PRAGMAS);
   await migrateDatabase(database);
 
   let queueTail: Promise<unknown> = Promise.resolve();

@@ -1,6 +1,6 @@
 import { getCurrentTimestamp } from '../domain/dates';
 import { isActiveShoe, type Gear, type GearDraft, type GearUsage } from '../domain/gear';
-import type { Database } from './Database';
+import type { Database, SqlValue } from './Database';
 import { upsertRows, type Row } from './statements';
 
 const GEAR_TABLE = {
@@ -18,23 +18,37 @@ const GEAR_TABLE = {
   ],
 } as const;
 
-const SELECT_USAGE = `
-  SELECT gear.*, count(runs.gearId) AS runCount,
-         startDistanceM + coalesce(sum(runs.distanceM), 0) AS distanceM
-  FROM gear LEFT JOIN runs ON runs.gearId = gear.id`;
-
-function toGearUsage(row: Row<GearUsage>): GearUsage {
-  return { ...row, isDefault: row.isDefault === 1, retired: row.retired === 1 };
+/** Lists the default shoe, then the other shoes, then other gear, each newest first. */
+async function selectGearUsage(
+  database: Database,
+  condition: string,
+  parameters: SqlValue[] = [],
+): Promise<GearUsage[]> {
+  const rows = await database.getAllAsync<Row<GearUsage>>(
+    `SELECT gear.*, count(runs.gearId) AS runCount,
+            startDistanceM + coalesce(sum(runs.distanceM), 0) AS distanceM
+     FROM gear LEFT JOIN runs ON runs.gearId = gear.id
+     WHERE ${condition} GROUP BY gear.id
+     ORDER BY isDefault DESC, kind = 'shoe' DESC, gear.createdAt DESC, gear.id`,
+    parameters,
+  );
+  return rows.map((row) => ({
+    ...row,
+    isDefault: row.isDefault === 1,
+    retired: row.retired === 1,
+  }));
 }
 
-/** Lists the default shoe, then the other shoes, then other gear, each newest first. */
-export async function listGearUsage(database: Database): Promise<GearUsage[]> {
-  const rows = await database.getAllAsync<Row<GearUsage>>(
-    `${SELECT_USAGE} GROUP BY gear.id
-     ORDER BY isDefault DESC, kind = 'shoe' DESC, gear.createdAt DESC, gear.id`,
-    [],
-  );
-  return rows.map(toGearUsage);
+export function listGearUsage(database: Database): Promise<GearUsage[]> {
+  return selectGearUsage(database, 'TRUE');
+}
+
+/** Lists the shoes in use, and the item `selectedId` even if it is retired. */
+export function listSelectableShoes(
+  database: Database,
+  selectedId: string | null,
+): Promise<GearUsage[]> {
+  return selectGearUsage(database, `(kind = 'shoe' AND NOT retired) OR gear.id = ?`, [selectedId]);
 }
 
 export async function findGearUsage(
@@ -42,11 +56,8 @@ export async function findGearUsage(
   id: string | null,
 ): Promise<GearUsage | null> {
   if (id === null) return null;
-  const row = await database.getFirstAsync<Row<GearUsage>>(
-    `${SELECT_USAGE} WHERE gear.id = ? GROUP BY gear.id`,
-    [id],
-  );
-  return row && toGearUsage(row);
+  const [gear] = await selectGearUsage(database, 'gear.id = ?', [id]);
+  return gear ?? null;
 }
 
 export function upsertGear(database: Database, gear: Gear[]): Promise<void> {

@@ -63,6 +63,13 @@ describe('saveRun', () => {
     expect(beatenRecords.map((record) => record.kind)).toEqual(['5k', 'longestRun', 'fastestPace']);
   });
 
+  test('a fast run that is too short for a record does not beat it', async () => {
+    const sprint = buildRun(TODAY, { distanceM: 999, durationS: 180 });
+    expect(await saveInto({ runs: [buildRun(YESTERDAY)] }, sprint)).toMatchObject({
+      beatenRecords: [],
+    });
+  });
+
   test('a backdated tie beats no record', async () => {
     expect(await saveInto({ runs: [buildRun(TODAY)] }, buildRun(YESTERDAY))).toMatchObject({
       beatenRecords: [],

@@ -4,7 +4,7 @@ import { getWearAlert, type GearUsage, type WearAlert } from '../domain/gear';
 import type { Goal } from '../domain/goal';
 import { listNewlyAchievedGoals, type GoalProgress } from '../domain/goalProgress';
 import { canLinkRun } from '../domain/planDay';
-import { listBeatenRecords, type BeatenRecord, type PersonalRecords } from '../domain/records';
+import { listBeatenRecords, type BeatenRecord } from '../domain/records';
 import type { Run, RunDraft } from '../domain/run';
 import { getStartDate } from '../domain/startTime';
 import type { Database } from './Database';
@@ -24,7 +24,6 @@ export interface SaveRunResult {
 }
 
 interface ProgressSnapshot {
-  records: PersonalRecords;
   goals: GoalProgress[];
   gear: GearUsage | null;
 }
@@ -34,7 +33,6 @@ async function getProgressSnapshot(
   gearId: string | null,
 ): Promise<ProgressSnapshot> {
   return {
-    records: await getPersonalRecords(database),
     goals: await listGoalProgress(database, await getCalendar(database)),
     gear: await findGearUsage(database, gearId),
   };
@@ -63,12 +61,15 @@ async function writeRun(database: Database, draft: RunDraft, storedRun: Run | nu
 /** Inserts or updates by `draft.id`, so a repeated call writes one row. */
 export async function saveRun(database: Database, draft: RunDraft): Promise<SaveRunResult> {
   const storedRun = await findRun(database, draft.id);
+  const beatenRecords = storedRun
+    ? []
+    : listBeatenRecords(await getPersonalRecords(database), draft);
   const previous = await getProgressSnapshot(database, draft.gearId);
   await writeRun(database, draft, storedRun);
   const current = await getProgressSnapshot(database, draft.gearId);
 
   return {
-    beatenRecords: storedRun ? [] : listBeatenRecords(previous.records, current.records),
+    beatenRecords,
     achievedGoals: listNewlyAchievedGoals(previous.goals, current.goals),
     wearAlert: previous.gear && current.gear && getWearAlert(previous.gear, current.gear),
   };

@@ -1,6 +1,5 @@
 import { SUPPORTED_DATES, type DateRange, type LocalDate } from '../domain/dates';
-import { RACE_DISTANCE_M } from '../domain/races';
-import { FASTEST_PACE_MIN_DISTANCE_M, type PersonalRecords } from '../domain/records';
+import { RECORD_MIN_DISTANCE_M, type PersonalRecords } from '../domain/records';
 import type { Run } from '../domain/run';
 import { calculateStreaks, type Streaks } from '../domain/streaks';
 import type { DailyTotals, MonthlyTotals } from '../domain/totals';
@@ -60,14 +59,14 @@ export async function findFastestRun(
 export async function getPersonalRecords(database: Database): Promise<PersonalRecords> {
   const [longestRun] = await selectRuns(
     database,
-    `ORDER BY distanceM DESC, ${EARLIEST_FIRST} LIMIT 1`,
+    `WHERE distanceM = (SELECT max(distanceM) FROM runs) ORDER BY ${EARLIEST_FIRST} LIMIT 1`,
   );
   return {
     longestRun: longestRun ?? null,
-    fastestPace: await findFastestRun(database, FASTEST_PACE_MIN_DISTANCE_M),
-    '5k': await findFastestRun(database, RACE_DISTANCE_M['5k']),
-    '10k': await findFastestRun(database, RACE_DISTANCE_M['10k']),
-    halfMarathon: await findFastestRun(database, RACE_DISTANCE_M.halfMarathon),
-    marathon: await findFastestRun(database, RACE_DISTANCE_M.marathon),
+    fastestPace: await findFastestRun(database, RECORD_MIN_DISTANCE_M.fastestPace),
+    '5k': await findFastestRun(database, RECORD_MIN_DISTANCE_M['5k']),
+    '10k': await findFastestRun(database, RECORD_MIN_DISTANCE_M['10k']),
+    halfMarathon: await findFastestRun(database, RECORD_MIN_DISTANCE_M.halfMarathon),
+    marathon: await findFastestRun(database, RECORD_MIN_DISTANCE_M.marathon),
   };
 }

@@ -11,11 +11,16 @@ export type PersonalRecords = Record<RecordKind, Run | null>;
 
 export interface BeatenRecord {
   kind: RecordKind;
-  run: Run;
+  run: Effort;
   previousRun: Run;
 }
 
-export const FASTEST_PACE_MIN_DISTANCE_M = 1000;
+/** The shortest run that qualifies for each record. */
+export const RECORD_MIN_DISTANCE_M: Record<RecordKind, number> = {
+  longestRun: 0,
+  fastestPace: 1000,
+  ...RACE_DISTANCE_M,
+};
 
 const KINDS_BY_PRIORITY: RecordKind[] = [...[...RACES].reverse(), 'longestRun', 'fastestPace'];
 
@@ -33,20 +38,16 @@ export function listHeldRecords(records: PersonalRecords, runId: string): Record
   return KINDS_BY_PRIORITY.filter((kind) => records[kind]?.id === runId);
 }
 
-function beatsRecord(kind: RecordKind, run: Run, previousRun: Run): boolean {
+function beatsRecord(kind: RecordKind, run: Effort, previousRun: Effort): boolean {
+  if (run.distanceM < RECORD_MIN_DISTANCE_M[kind]) return false;
   if (kind === 'longestRun') return run.distanceM > previousRun.distanceM;
   return run.durationS / run.distanceM < previousRun.durationS / previousRun.distanceM;
 }
 
-/** Lists the records that improved, highest priority first. A first record or a tie is omitted. */
-export function listBeatenRecords(
-  previousRecords: PersonalRecords,
-  currentRecords: PersonalRecords,
-): BeatenRecord[] {
+/** Lists the `records` that `run` beats, highest priority first. An unset record is omitted. */
+export function listBeatenRecords(records: PersonalRecords, run: Effort): BeatenRecord[] {
   return KINDS_BY_PRIORITY.flatMap((kind) => {
-    const run = currentRecords[kind];
-    const previousRun = previousRecords[kind];
-    const isBeaten = run && previousRun && beatsRecord(kind, run, previousRun);
-    return isBeaten ? [{ kind, run, previousRun }] : [];
+    const previousRun = records[kind];
+    return previousRun && beatsRecord(kind, run, previousRun) ? { kind, run, previousRun } : [];
   });
 }

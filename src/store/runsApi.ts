@@ -1,12 +1,12 @@
 import type { Database } from '../database/Database';
-import { findGearUsage, listGearUsage } from '../database/gearRepository';
+import { findGearUsage, listSelectableShoes } from '../database/gearRepository';
 import { findPlanDay, listPlanDaysByDate } from '../database/planDayRepository';
 import { deleteRun, restoreRun, saveRun } from '../database/runMutations';
 import { findRun, listFrequentDistances } from '../database/runRepository';
 import { getPersonalRecords } from '../database/runStatistics';
 import { findLatestWeightEntry } from '../database/weightRepository';
 import type { LocalDate } from '../domain/dates';
-import { isActiveShoe, type GearUsage } from '../domain/gear';
+import type { GearUsage } from '../domain/gear';
 import { canLogWorkout, type ScheduledDay } from '../domain/planDay';
 import { listHeldRecords, type RecordKind } from '../domain/records';
 import type { Run } from '../domain/run';
@@ -53,11 +53,11 @@ async function getRunDetail(database: Database, runId: string): Promise<RunDetai
 
 async function getRunFormData(database: Database, request: RunFormRequest): Promise<RunFormData> {
   const storedRun = await findRun(database, request.runId ?? null);
-  const gear = await listGearUsage(database);
+
   return {
     storedRun,
     initialPlanDay: await findPlanDay(database, storedRun?.planDayId ?? request.planDayId ?? null),
-    shoes: gear.filter((item) => isActiveShoe(item) || item.id === storedRun?.gearId),
+    shoes: await listSelectableShoes(database, storedRun?.gearId ?? null),
     frequentDistancesM: await listFrequentDistances(database),
   };
 }

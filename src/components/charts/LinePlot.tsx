@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { LinearGradient, Stop } from 'react-native-svg';
 
+import { sumBy } from '../../domain/totals';
 import { useColors } from '../../theme/ThemeProvider';
 import type { PlotProps } from './chartTypes';
 import { PLOT_HEIGHT, SERIES_ONLY_PROPS } from './plotLayout';
@@ -19,6 +20,9 @@ export function LinePlot({ points, slotCount, slotWidth, selectedIndex }: PlotPr
     value: heightRatio,
     spacing: ((points[index + 1]?.slotIndex ?? slotIndex) - slotIndex) * slotWidth,
   }));
+
+  // The library closes the filled area from its uniform spacing, not from that of each point.
+  const meanSpacing = sumBy(series, (point) => point.spacing) / (series.length - 1);
 
   function renderGradient(): ReactNode {
     return (
@@ -37,6 +41,7 @@ export function LinePlot({ points, slotCount, slotWidth, selectedIndex }: PlotPr
           data={series}
           width={slotCount * slotWidth}
           initialSpacing={((points[0]?.slotIndex ?? 0) + 0.5) * slotWidth}
+          spacing={meanSpacing}
           endSpacing={slotWidth / 2}
           color={colors.secondary}
           thickness={2.5}

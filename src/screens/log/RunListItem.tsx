@@ -2,6 +2,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { shallowEqual } from 'react-redux';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -17,6 +18,13 @@ interface RunListItemProps {
   holdsRecord: boolean;
   onOpen: (runId: string) => void;
   onDelete: (runId: string) => void;
+}
+
+/** A refetch returns new run objects, which must not render every row again. */
+function arePropsEqual(previous: RunListItemProps, next: RunListItemProps): boolean {
+  return (
+    shallowEqual(previous.run, next.run) && shallowEqual(previous, { ...next, run: previous.run })
+  );
 }
 
 /** A run that reveals its Delete button when swiped. */
@@ -74,7 +82,7 @@ export const RunListItem = memo(function RunListItem({
       </Card>
     </Swipeable>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   container: { overflow: 'visible' },

@@ -102,9 +102,10 @@ const styles = StyleSheet.create({
   summary: {
     justifyContent: 'space-between',
     alignContent: 'center',
-    minHeight: 52,
+    minHeight: 56,
     paddingLeft: spacing.xs,
     paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
     rowGap: 0,
   },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
@@ -16,7 +16,7 @@ import { LiveMetrics } from './LiveMetrics';
 import { useLiveRun, type RunFieldsProps } from './useLiveRun';
 
 /** Distance and duration, with the pace and calories that follow from them. */
-export function EffortFields(props: RunFieldsProps): ReactNode {
+export const EffortFields = memo(function EffortFields(props: RunFieldsProps): ReactNode {
   const { form, data } = props;
   const { t } = useTranslation();
   const { distanceUnit, formatDistanceValue, formatPace, toQuantityInput } = useFormatters();
@@ -86,4 +86,4 @@ export function EffortFields(props: RunFieldsProps): ReactNode {
       )}
     </Card>
   );
-}
+});

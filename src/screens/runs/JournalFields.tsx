@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,7 @@ interface JournalFieldsProps {
 }
 
 /** Feel and route notes. Pressing the selected feel clears it. */
-export function JournalFields({ form }: JournalFieldsProps): ReactNode {
+export const JournalFields = memo(function JournalFields({ form }: JournalFieldsProps): ReactNode {
   const { t } = useTranslation();
   const feelField = useFormField(form, 'feel');
   const notesField = useFormField(form, 'notes');
@@ -44,7 +44,7 @@ export function JournalFields({ form }: JournalFieldsProps): ReactNode {
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   feels: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FieldRow } from '../../components/form/FieldRow';
@@ -17,7 +17,9 @@ interface RunOptionFieldsProps extends RunFieldsProps {
 }
 
 /** Shoe, plan workout and calories. A picker is shown only when it has something to offer. */
-export function RunOptionFields(props: RunOptionFieldsProps): ReactNode {
+export const RunOptionFields = memo(function RunOptionFields(
+  props: RunOptionFieldsProps,
+): ReactNode {
   const { form, data, dateData } = props;
   const { t } = useTranslation();
   const formatters = useFormatters();
@@ -68,4 +70,4 @@ export function RunOptionFields(props: RunOptionFieldsProps): ReactNode {
       <CaloriesField {...props} />
     </RowGroup>
   );
-}
+});

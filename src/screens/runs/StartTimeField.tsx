@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,7 +26,10 @@ interface StartTimeFieldProps {
   initialPlanDay: PlanDay | null;
 }
 
-export function StartTimeField({ form, initialPlanDay }: StartTimeFieldProps): ReactNode {
+export const StartTimeField = memo(function StartTimeField({
+  form,
+  initialPlanDay,
+}: StartTimeFieldProps): ReactNode {
   const { t } = useTranslation();
   const { today, formatDate, formatClockTime } = useFormatters();
   const { value: startedAt, error, onChange } = useFormField(form, 'startedAt');
@@ -68,7 +71,7 @@ export function StartTimeField({ form, initialPlanDay }: StartTimeFieldProps): R
         <DateTimeChip
           mode="datetime"
           label={t('run.dateAndTime')}
-          text={`${formatDate(date, 'short')}, ${formatClockTime(startedAt)}`}
+          text={`${formatDate(date, 'short')} · ${formatClockTime(startedAt)}`}
           value={toWallClock(startedAt)}
           maxDate={date > today ? date : today}
           isSelected={presets.every((preset) => preset.date !== date)}
@@ -84,7 +87,7 @@ export function StartTimeField({ form, initialPlanDay }: StartTimeFieldProps): R
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: { flexGrow: 1 },
