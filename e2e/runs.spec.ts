@@ -84,6 +84,17 @@ test('scrolling the log loads further pages and unmounts distant rows', async ({
   await expect(app.getText('November 2026')).toBeHidden();
 });
 
+test.describe('in a wide window', () => {
+  test.use({ viewport: { width: 1280, height: 900 }, isMobile: false });
+
+  test('a picker opens inside the phone-sized frame', async ({ app }) => {
+    await app.openPreview('sample');
+    await app.tapButton('Add run');
+    await app.tapButton('Shoe: Daily trainer');
+    await expect(app.getText('Trail pair')).toBeInViewport({ ratio: 1 });
+  });
+});
+
 test.describe('in German', () => {
   test.use({ locale: 'de-DE' });
 

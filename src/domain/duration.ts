@@ -11,7 +11,7 @@ export interface DurationInput {
 export type DurationError = 'empty' | 'malformed' | 'secondsOverflow' | 'outOfRange';
 
 export const DURATION_S: Limits = { min: 1, max: 48 * 3600 };
-export const EMPTY_DURATION: DurationInput = { hours: '', minutes: '', seconds: '' };
+const EMPTY_DURATION: DurationInput = { hours: '', minutes: '', seconds: '' };
 
 function padToTwoDigits(value: number): string {
   return String(value).padStart(2, '0');

@@ -1,14 +1,8 @@
 import { selectionAsync } from 'expo-haptics';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  AccessibilityInfo,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useActionSheet } from '../../hooks/useActionSheet';
 import { useIsCovered } from '../../hooks/useIsCovered';
@@ -37,8 +31,6 @@ interface SelectProps<Value> {
   fitsContent?: boolean;
 }
 
-const MAX_MENU_WIDTH = 342;
-
 /** The dropdown's own trigger has no role and no press feedback, so a `Touchable` opens it. */
 export function Select<Value>({
   label,
@@ -48,7 +40,7 @@ export function Select<Value>({
   fitsContent,
 }: SelectProps<Value>): ReactNode {
   const colors = useColors();
-  const menuWidth = Math.min(MAX_MENU_WIDTH, useWindowDimensions().width - spacing.xxl);
+  const menuBottom = useSafeAreaInsets().bottom + spacing.md;
   const dropdownRef = useRef<IDropdownRef>(null);
   const [isOpen, setIsOpen] = useState(false);
   const isCovered = useIsCovered();
@@ -120,7 +112,7 @@ export function Select<Value>({
           backgroundColor={colors.scrim}
           style={layout.fill}
           selectedTextStyle={styles.hidden}
-          containerStyle={[styles.menu, { width: menuWidth, backgroundColor: colors.surface }]}
+          containerStyle={[styles.menu, { bottom: menuBottom, backgroundColor: colors.surface }]}
         />
       </View>
       <Touchable
@@ -148,7 +140,12 @@ const styles = StyleSheet.create({
   container: { flex: 1, minWidth: 96 },
   trigger: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'flex-end' },
   hidden: { display: 'none' },
+  // On a wide screen the library ignores `mode` and would anchor the menu to its trigger.
   menu: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    width: 'auto',
     maxHeight: '70%',
     borderWidth: 0,
     borderRadius: radii.hero,

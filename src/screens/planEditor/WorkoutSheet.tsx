@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { FieldRow } from '../../components/form/FieldRow';
@@ -62,6 +62,7 @@ export function WorkoutSheet({ day, date, onApply, onClose }: WorkoutSheetProps)
     return true;
   });
   useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
   }, []);
