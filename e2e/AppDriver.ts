@@ -6,7 +6,6 @@ import { resolveLanguage } from '../src/i18n/languages';
 
 /** Saturday 9 January 2027, 09:41 in Berlin. */
 const START_TIME = new Date('2027-01-09T09:41:00+01:00');
-const SPRING_DURATION_MS = 800;
 
 /** Operates the preview by touch, role and label, in the browser's language. */
 export class AppDriver {
@@ -105,7 +104,6 @@ export class AppDriver {
       await this.page.waitForTimeout(25);
     }
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-    await this.page.waitForTimeout(SPRING_DURATION_MS);
   }
 }
 

@@ -25,6 +25,16 @@ test('a touch drag reorders a week, and the order survives a reload', async ({ a
   await expect(app.getButton(/^Thursday 6 May, Easy/)).toBeVisible();
 });
 
+test('two consecutive drags both apply', async ({ app, page }) => {
+  await openDraftEditor(app);
+
+  await app.dragByTouch(page.getByTestId('drag-handle').nth(1), 0, 60);
+  await expect(app.getButton('Wednesday, Easy · 6 km')).toBeVisible();
+  await app.dragByTouch(page.getByTestId('drag-handle').nth(1), 0, -60);
+
+  await expect(app.getButton('Monday, Tempo · 8 km')).toBeVisible();
+});
+
 test('dragging a row outside its handle scrolls the editor', async ({ app }) => {
   await openDraftEditor(app);
   await app.dragByTouch(app.getButton('Wednesday, Tempo · 8 km'), 0, -250);

@@ -65,6 +65,8 @@ test('a swipe deletes a run and Undo restores it', async ({ app }) => {
   const row = app.getButton(/mist on the bridge/);
 
   await app.dragByTouch(row, -120, 0);
+  // Chromium ignores a tap while the swipe's fling is still in progress.
+  await app.page.waitForTimeout(1000);
   await app.tapButton('Delete');
   await expect(row).toBeHidden();
   await app.tapButton('Undo');

@@ -11,7 +11,7 @@ import { useSuccessToast } from '../hooks/useSuccessToast';
 import { useRestoreRunMutation } from '../store/runsApi';
 import { showToast, type Toast } from '../store/uiSlice';
 import { useColors } from '../theme/ThemeProvider';
-import { radii, spacing, TAB_BAR_HEIGHT } from '../theme/tokens';
+import { radii, spacing, TAB_BAR_HEIGHT, TOAST_HEIGHT } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { layout } from './layoutStyles';
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
-    minHeight: 58,
+    minHeight: TOAST_HEIGHT,
     borderRadius: radii.button,
     padding: spacing.lg,
   },

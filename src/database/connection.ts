@@ -13,11 +13,13 @@ export interface Connection {
   write<Result>(operation: Operation<Result>): Promise<Result>;
 }
 
+/**
+ * `secure_delete` overwrites deleted rows, so their text does not remain in the file. Large pages
+ * need few file reads per index scan, and 16 MB of cache holds a journal of 10,000 runs.
+ */
 const CONNECTION_PRAGMAS = `
   PRAGMA foreign_keys = ON;
-  -- Overwrites deleted rows, so their text does not remain in the file.
   PRAGMA secure_delete = ON;
-  -- Large pages need few file reads per index scan, and 16 MB of cache holds 10,000 runs.
   PRAGMA page_size = 32768;
   PRAGMA cache_size = -16384;`;
 

@@ -80,7 +80,11 @@ export async function replacePlanDays(
   await upsertPlanDays(database, days);
 }
 
-async function setStatus(database: Database, id: string, status: PlanDayStatus): Promise<void> {
+export async function setPlanDayStatus(
+  database: Database,
+  id: string,
+  status: PlanDayStatus,
+): Promise<void> {
   await database.runAsync('UPDATE planDays SET status = ? WHERE id = ?', [status, id]);
 }
 
@@ -101,7 +105,7 @@ export async function linkRun(database: Database, { planDayId, runId }: RunLink)
   if (changes === 0) {
     throw new Error(`run ${runId} must be unlinked and dated between ${startDate} and ${endDate}`);
   }
-  await setStatus(database, planDayId, 'done');
+  await setPlanDayStatus(database, planDayId, 'done');
 }
 
 /** Skips a workout, or marks a cross day done without a run. */
@@ -113,14 +117,14 @@ export async function markPlanDay(
   if (status === 'done' && type !== 'cross') {
     throw new Error(`type must be cross for a day done without a run, received ${type}`);
   }
-  await setStatus(database, planDayId, status);
+  await setPlanDayStatus(database, planDayId, status);
 }
 
 /** Reverts a link, skip or done mark. A linked run is unlinked and kept. */
 export async function resetPlanDay(database: Database, id: string): Promise<void> {
   const day = await getRequiredRow<ScheduledDay>(database, SELECT_DAY_BY_ID, [id]);
   await database.runAsync('UPDATE runs SET planDayId = NULL WHERE planDayId = ?', [id]);
-  await setStatus(database, id, getResetStatus(day, getToday()));
+  await setPlanDayStatus(database, id, getResetStatus(day, getToday()));
 }
 
 /** Returns the number of days that became missed. */

@@ -6,9 +6,9 @@ import { setClock, TODAY } from '../../test/clock';
 import { createTestDatabase } from '../../test/createTestDatabase';
 import { loadPlanDraft, toRunDraft } from '../../test/drafts';
 import { PROPERTY_OPTIONS } from '../../test/propertyOptions';
-import { addDays, getToday } from '../domain/dates';
+import { addDays, getToday, isInRange } from '../domain/dates';
 import { assertJournalIntegrity } from '../domain/journalIntegrity';
-import { canLinkRun, canLogWorkout, isOpenWorkout } from '../domain/planDay';
+import { canLogWorkout, getLinkRange, isOpenWorkout } from '../domain/planDay';
 import { getMinWeekCount, moveDay, resizeDays } from '../domain/planDraft';
 import { getStartDate, setStartDate } from '../domain/startTime';
 import { readJournal } from './journalRepository';
@@ -45,7 +45,10 @@ const COMMANDS = {
     const day =
       run &&
       selectItem(
-        journal.planDays.filter((item) => canLinkRun(item, getStartDate(run.startedAt))),
+        journal.planDays.filter(
+          (item) =>
+            isOpenWorkout(item) && isInRange(getStartDate(run.startedAt), getLinkRange(item)),
+        ),
         choice,
       );
     if (day) await linkRun(database, { planDayId: day.id, runId: run.id });

@@ -143,6 +143,16 @@ describe('editing a plan', () => {
     );
   });
 
+  test.each([
+    ['2027-01-07', 'skipped'],
+    [TODAY, 'pending'],
+  ])('to start on %s leaves today’s skipped workout %s', async (startDate, expectedStatus) => {
+    const { database, plan, days, getDayStatus } = await createPlanFixture();
+    await markPlanDay(database, { planDayId: days[2].id, status: 'skipped' });
+    await savePlan(database, { ...(await loadPlanDraft(database, plan.id)), startDate });
+    expect(await getDayStatus(2)).toBe(expectedStatus);
+  });
+
   test('to a later start leaves no missed day in the future', async () => {
     const { database, plan, getDayStatus } = await createPlanFixture();
     await savePlan(database, { ...(await loadPlanDraft(database, plan.id)), startDate: YESTERDAY });

@@ -60,7 +60,7 @@ describe('saveRun', () => {
       { runs: [buildRun(YESTERDAY)] },
       buildRun(TODAY, { distanceM: 10_000, durationS: 3000 }),
     );
-    expect(beatenRecords.map((record) => record.kind)).toEqual(['5k', 'longestRun', 'fastestPace']);
+    expect(beatenRecords.map((record) => record.kind)).toEqual(['longestRun', 'fastestPace', '5k']);
   });
 
   test('a fast run that is too short for a record does not beat it', async () => {

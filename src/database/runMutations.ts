@@ -3,14 +3,14 @@ import { getCurrentTimestamp } from '../domain/dates';
 import { getWearAlert, type GearUsage, type WearAlert } from '../domain/gear';
 import type { Goal } from '../domain/goal';
 import { listNewlyAchievedGoals, type GoalProgress } from '../domain/goalProgress';
-import { canLinkRun } from '../domain/planDay';
+import { isOpenWorkout } from '../domain/planDay';
 import { listBeatenRecords, type BeatenRecord } from '../domain/records';
 import type { Run, RunDraft } from '../domain/run';
 import { getStartDate } from '../domain/startTime';
 import type { Database } from './Database';
 import { findGearUsage } from './gearRepository';
 import { listGoalProgress } from './goalRepository';
-import { findPlanDay, linkRun, resetPlanDay } from './planDayRepository';
+import { findPlanDay, linkRun, resetPlanDay, setPlanDayStatus } from './planDayRepository';
 import { deleteRunRow, findRun, upsertRuns } from './runRepository';
 import { getPersonalRecords } from './runStatistics';
 import { getCalendar } from './settingsRepository';
@@ -88,10 +88,8 @@ export async function restoreRun(database: Database, run: Run): Promise<void> {
   if (await findRun(database, run.id)) return;
 
   const gear = await findGearUsage(database, run.gearId);
-  await upsertRuns(database, [{ ...run, gearId: gear?.id ?? null, planDayId: null }]);
-
   const planDay = await findPlanDay(database, run.planDayId);
-  if (planDay && canLinkRun(planDay, getStartDate(run.startedAt))) {
-    await linkRun(database, { planDayId: planDay.id, runId: run.id });
-  }
+  const planDayId = planDay && isOpenWorkout(planDay) ? planDay.id : null;
+  await upsertRuns(database, [{ ...run, gearId: gear?.id ?? null, planDayId }]);
+  if (planDayId) await setPlanDayStatus(database, planDayId, 'done');
 }

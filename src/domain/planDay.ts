@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { addDays, isInRange, type DateRange, type LocalDate } from './dates';
+import { addDays, type DateRange, type LocalDate } from './dates';
 import { DURATION_S } from './duration';
 import { createIntegerSchema, dateSchema, idSchema, noteSchema } from './fieldSchemas';
 import { acceptsNewRuns, type PlanStatus } from './plan';
@@ -56,10 +56,6 @@ export function getLinkRange(day: PlanDay): DateRange {
     startDate: addDays(day.date, -MAX_LINK_OFFSET_DAYS),
     endDate: addDays(day.date, MAX_LINK_OFFSET_DAYS),
   };
-}
-
-export function canLinkRun(day: PlanDay, runDate: LocalDate): boolean {
-  return isOpenWorkout(day) && isInRange(runDate, getLinkRange(day));
 }
 
 /**

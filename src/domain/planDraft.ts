@@ -106,15 +106,21 @@ export function countDiscardedWorkouts(days: DraftDay[], nextDays: DraftDay[]): 
   ).length;
 }
 
+/** A missed or skipped workout that is rescheduled to today or later is pending again. */
+function getEditedStatus(storedDay: PlanDay, date: LocalDate, today: LocalDate): PlanDayStatus {
+  const { status } = storedDay;
+  const canReopen = status === 'missed' || (status === 'skipped' && date !== storedDay.date);
+  return canReopen && date >= today ? 'pending' : status;
+}
+
 /** Assigns dates to the draft's days, and carries over each stored day's status and run by id. */
 export function toPlanDays(draft: PlanDraft, storedDays: PlanDay[], today: LocalDate): PlanDay[] {
   const storedDaysById = new Map(storedDays.map((day) => [day.id, day]));
   return draft.days.map((day, order) => {
     const date = addDays(draft.startDate, order);
     const storedDay = storedDaysById.get(day.id);
-    const isPostponed = storedDay?.status === 'missed' && date >= today;
-    const status: PlanDayStatus =
-      !storedDay || isPostponed || day.type === 'rest' ? 'pending' : storedDay.status;
+    const status =
+      storedDay && day.type !== 'rest' ? getEditedStatus(storedDay, date, today) : 'pending';
     const runId = storedDay?.runId ?? null;
     return { id: day.id, planId: draft.id, date, order, ...getWorkout(day), status, runId };
   });

@@ -22,20 +22,27 @@ export const RECORD_MIN_DISTANCE_M: Record<RecordKind, number> = {
   ...RACE_DISTANCE_M,
 };
 
-const KINDS_BY_PRIORITY: RecordKind[] = [...[...RACES].reverse(), 'longestRun', 'fastestPace'];
-
 /** Returns the whole seconds that `raceDistanceM` takes at the unrounded pace of `effort`. */
 export function calculateRaceTime(effort: Effort, raceDistanceM: number): number {
   return Math.round((effort.durationS * raceDistanceM) / effort.distanceM);
 }
 
 /** Whether the record is a race time calculated from a longer run. */
-export function isProjectedRecord(kind: RecordKind, run: Run): boolean {
+export function isProjectedRecord(kind: RecordKind, run: Effort): boolean {
   return kind !== 'longestRun' && kind !== 'fastestPace' && run.distanceM > RACE_DISTANCE_M[kind];
 }
 
-export function listHeldRecords(records: PersonalRecords, runId: string): RecordKind[] {
-  return KINDS_BY_PRIORITY.filter((kind) => records[kind]?.id === runId);
+/** Orders by relevance to `run`: the race that it was, the general records, projected times. */
+function listKindsByPriority(run: Effort): RecordKind[] {
+  const kinds: RecordKind[] = [...[...RACES].reverse(), 'longestRun', 'fastestPace'];
+  return [
+    ...kinds.filter((kind) => !isProjectedRecord(kind, run)),
+    ...kinds.filter((kind) => isProjectedRecord(kind, run)),
+  ];
+}
+
+export function listHeldRecords(records: PersonalRecords, run: Run): RecordKind[] {
+  return listKindsByPriority(run).filter((kind) => records[kind]?.id === run.id);
 }
 
 function beatsRecord(kind: RecordKind, run: Effort, previousRun: Effort): boolean {
@@ -46,7 +53,7 @@ function beatsRecord(kind: RecordKind, run: Effort, previousRun: Effort): boolea
 
 /** Lists the `records` that `run` beats, highest priority first. An unset record is omitted. */
 export function listBeatenRecords(records: PersonalRecords, run: Effort): BeatenRecord[] {
-  return KINDS_BY_PRIORITY.flatMap((kind) => {
+  return listKindsByPriority(run).flatMap((kind) => {
     const previousRun = records[kind];
     return previousRun && beatsRecord(kind, run, previousRun) ? { kind, run, previousRun } : [];
   });

@@ -33,7 +33,8 @@ export function describeGoal(goal: GoalDraft, t: TFunction, formatters: Formatte
 
 function formatTargetDuration(durationS: number): string {
   const minutes = durationS / 60;
-  return Number.isInteger(minutes) && minutes < 60 ? `${minutes} min` : formatDuration(durationS);
+  if (minutes >= 60) return formatDuration(durationS);
+  return `${Number.isInteger(minutes) ? minutes : formatDuration(durationS)} min`;
 }
 
 export function describeWorkout(workout: Workout, t: TFunction, formatters: Formatters): string {

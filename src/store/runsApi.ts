@@ -45,7 +45,7 @@ async function getRunDetail(database: Database, runId: string): Promise<RunDetai
   if (run === null) return null;
   return {
     run,
-    heldRecords: listHeldRecords(await getPersonalRecords(database), runId),
+    heldRecords: listHeldRecords(await getPersonalRecords(database), run),
     gear: await findGearUsage(database, run.gearId),
     planDay: await findPlanDay(database, run.planDayId),
   };

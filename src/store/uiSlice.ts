@@ -52,6 +52,10 @@ export const uiSlice = createSlice({
     setLogMonth: (state, action: PayloadAction<YearMonth | null>) => {
       state.logMonth = action.payload;
     },
+    /** Removes a filter that hides the given month. */
+    revealLogMonth: (state, action: PayloadAction<YearMonth>) => {
+      if (state.logMonth !== action.payload) state.logMonth = null;
+    },
     showToast: (state, action: PayloadAction<Toast>) => {
       state.toast = action.payload;
       state.toastId += 1;
@@ -66,5 +70,12 @@ export const uiSlice = createSlice({
   },
 });
 
-export const { setClock, setStatsDayCount, setLogMonth, showToast, remountToast, hideToast } =
-  uiSlice.actions;
+export const {
+  setClock,
+  setStatsDayCount,
+  setLogMonth,
+  revealLogMonth,
+  showToast,
+  remountToast,
+  hideToast,
+} = uiSlice.actions;

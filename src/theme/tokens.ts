@@ -9,6 +9,8 @@ export const MIN_TOUCH_SIZE = 44;
 /** Excludes the bottom safe area inset. */
 export const TAB_BAR_HEIGHT = 56;
 
+export const TOAST_HEIGHT = 58;
+
 export const fonts = {
   regular: 'Figtree_400Regular',
   semibold: 'Figtree_600SemiBold',

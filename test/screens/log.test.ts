@@ -4,7 +4,7 @@ import { buildGear, buildRun } from '../../dev/sample/builders';
 import { listAllRuns } from '../../src/database/runRepository';
 import { TODAY, YESTERDAY } from '../clock';
 import { renderApp } from '../renderApp';
-import { getButton, openTab, pressButton, runAccessibilityAction } from '../runnerActions';
+import { getButton, logRun, openTab, pressButton, runAccessibilityAction } from '../runnerActions';
 
 const shoe = buildGear();
 const recordRun = buildRun(TODAY, {
@@ -43,6 +43,12 @@ test('the filter reaches a month 20 years ago', async () => {
 test('a month without runs says so', async () => {
   await pressButton('December 2026');
   expect(screen.getByText('No runs in December 2026')).toBeOnTheScreen();
+});
+
+test('a new run is visible although another month was selected', async () => {
+  await pressButton('December 2026');
+  await logRun('3', '20:00');
+  expect(getButton(/3.00 km/)).toBeOnTheScreen();
 });
 
 test('a row opens the run with every field and record', async () => {

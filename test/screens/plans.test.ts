@@ -41,6 +41,20 @@ describe('Today', () => {
     expect(getButton('Done')).toHaveTextContent(/Ran 6.00 km at 5:30 \/km/);
   });
 
+  test('offers to link a run that was saved without the workout', async () => {
+    await renderApp({ ...journal, runs: [buildRun(TODAY)] });
+    await pressButton('Link a run you already logged');
+    await pressButton(/5.00 km, 27:30/);
+    expect(getButton('Done')).toHaveTextContent(/Ran 5.00 km/);
+  });
+
+  test('marks a cross day done without a run', async () => {
+    const crossPlan = buildPlan({ startDate: TODAY }, { 0: { type: 'cross' } });
+    await renderApp({ plans: [crossPlan.plan], planDays: crossPlan.days });
+    await pressButton('Mark as done');
+    expect(getButton('Done')).toHaveTextContent(/Cross/);
+  });
+
   test('shows a rest day without a log button', async () => {
     const restPlan = buildPlan({ startDate: TODAY }, {});
     await renderApp({ plans: [restPlan.plan], planDays: restPlan.days });
@@ -71,6 +85,14 @@ describe('the run form', () => {
     await pressButton('Yesterday');
     expect(getButton('Plan workout: None')).toBeOnTheScreen();
     expect(screen.getByText(/plan workout was cleared/)).toBeOnTheScreen();
+  });
+
+  test('selects the workout again when the date is changed back', async () => {
+    await renderApp(journal);
+    await pressButton('Log this workout');
+    await pressButton('Yesterday');
+    await pressButton('Today');
+    expect(getButton('Plan workout: Easy · 6 km')).toBeOnTheScreen();
   });
 
   test('keeps a link to another date when only the note changes', async () => {

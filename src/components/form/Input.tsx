@@ -18,19 +18,22 @@ export function Input({
   onBlur,
   style,
   ref,
+  selectTextOnFocus,
   ...inputProps
 }: InputProps): ReactNode {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.surfaceMuted;
 
+  // The selection is applied asynchronously, so in an empty field it could take the first digit.
+  const selectsText = selectTextOnFocus && !isFocused && Boolean(inputProps.value);
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => inputRef.current as TextInput, []);
 
   function handleFocus(): void {
     setIsFocused(true);
     // iOS applies selectTextOnFocus only to programmatic focus, not to a tap or autoFocus.
-    if (Platform.OS === 'ios' && inputProps.selectTextOnFocus) {
+    if (Platform.OS === 'ios' && selectsText) {
       inputRef.current?.setSelection(0, inputProps.value?.length ?? 0);
     }
   }
@@ -47,6 +50,7 @@ export function Input({
       maxFontSizeMultiplier={maxFontScales.body}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
+      selectTextOnFocus={selectsText}
       onFocus={handleFocus}
       onBlur={handleBlur}
       style={[

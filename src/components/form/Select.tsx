@@ -1,6 +1,13 @@
 import { selectionAsync } from 'expo-haptics';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -31,6 +38,8 @@ interface SelectProps<Value> {
   fitsContent?: boolean;
 }
 
+const MAX_MENU_WIDTH = 366;
+
 /** The dropdown's own trigger has no role and no press feedback, so a `Touchable` opens it. */
 export function Select<Value>({
   label,
@@ -40,7 +49,11 @@ export function Select<Value>({
   fitsContent,
 }: SelectProps<Value>): ReactNode {
   const colors = useColors();
-  const menuBottom = useSafeAreaInsets().bottom + spacing.md;
+  const menuStyle = {
+    width: Math.min(MAX_MENU_WIDTH, useWindowDimensions().width - spacing.xl),
+    marginBottom: useSafeAreaInsets().bottom + spacing.md,
+    backgroundColor: colors.surface,
+  };
   const dropdownRef = useRef<IDropdownRef>(null);
   const [isOpen, setIsOpen] = useState(false);
   const isCovered = useIsCovered();
@@ -112,7 +125,7 @@ export function Select<Value>({
           backgroundColor={colors.scrim}
           style={layout.fill}
           selectedTextStyle={styles.hidden}
-          containerStyle={[styles.menu, { bottom: menuBottom, backgroundColor: colors.surface }]}
+          containerStyle={[styles.menu, menuStyle]}
         />
       </View>
       <Touchable
@@ -142,10 +155,9 @@ const styles = StyleSheet.create({
   hidden: { display: 'none' },
   // On a wide screen the library ignores `mode` and would anchor the menu to its trigger.
   menu: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
-    width: 'auto',
+    left: 0,
+    alignSelf: 'center',
+    marginTop: 'auto',
     maxHeight: '70%',
     borderWidth: 0,
     borderRadius: radii.hero,

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -26,6 +27,7 @@ export function LogScreen(): ReactNode {
   const items = useMemo(() => listLogItems(query.data?.pages ?? []), [query.data]);
   const deleteRun = useRunDeletion();
   const { runAction } = useAsyncAction();
+  const openRowRef = useRef<SwipeableMethods>(null);
 
   const handleOpen = useCallback(
     (runId: string) => navigation.navigate('RunDetail', { runId }),
@@ -46,6 +48,7 @@ export function LogScreen(): ReactNode {
         <RunListItem
           run={item.run}
           holdsRecord={item.holdsRecord}
+          openRowRef={openRowRef}
           onOpen={handleOpen}
           onDelete={handleDelete}
         />

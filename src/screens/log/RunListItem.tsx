@@ -1,7 +1,7 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { shallowEqual } from 'react-redux';
 
 import { AppText } from '../../components/AppText';
@@ -16,6 +16,8 @@ import { COMPACT_FONT_SCALE, radii } from '../../theme/tokens';
 interface RunListItemProps {
   run: Run;
   holdsRecord: boolean;
+  /** Shared by the list's rows, so that opening one closes the previous one. */
+  openRowRef: RefObject<SwipeableMethods | null>;
   onOpen: (runId: string) => void;
   onDelete: (runId: string) => void;
 }
@@ -31,12 +33,20 @@ function arePropsEqual(previous: RunListItemProps, next: RunListItemProps): bool
 export const RunListItem = memo(function RunListItem({
   run,
   holdsRecord,
+  openRowRef,
   onOpen,
   onDelete,
 }: RunListItemProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const [isRevealed, setIsRevealed] = useState(false);
+  const rowRef = useRef<SwipeableMethods>(null);
+
+  function handleSwipeStart(): void {
+    if (openRowRef.current !== rowRef.current) openRowRef.current?.close();
+    openRowRef.current = rowRef.current;
+    setIsRevealed(true);
+  }
 
   function renderDeleteAction(): ReactNode {
     return (
@@ -63,9 +73,10 @@ export const RunListItem = memo(function RunListItem({
 
   return (
     <Swipeable
+      ref={rowRef}
       renderRightActions={renderDeleteAction}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      onSwipeableOpenStartDrag={handleSwipeStart}
       onSwipeableClose={() => setIsRevealed(false)}
       containerStyle={styles.container}
     >

@@ -11,7 +11,7 @@ import { TextField } from '../../components/form/TextField';
 import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layoutStyles';
 import { RowGroup } from '../../components/RowGroup';
-import { PLAN_WEEKS } from '../../domain/plan';
+import { getPlanRange, PLAN_WEEKS } from '../../domain/plan';
 import {
   countDiscardedWorkouts,
   countWeeks,
@@ -44,6 +44,7 @@ export function PlanScheduleFields({
   const startDateField = useFormField(form, 'startDate');
   const hasDoneDay = days.some((day) => day.isDone);
   const weekCount = countWeeks(days);
+  const { endDate } = getPlanRange({ startDate: startDateField.value, weeks: weekCount });
   const minWeekCount = getMinWeekCount(days);
   const weekCountOptions = Array.from(
     { length: PLAN_WEEKS.max - minWeekCount + 1 },
@@ -86,7 +87,10 @@ export function PlanScheduleFields({
           />
         )}
       </FieldRow>
-      <FieldRow label={t('plans.weeks')}>
+      <FieldRow
+        label={t('plans.weeks')}
+        hint={t('plans.endsOn', { date: formatDate(endDate, 'longWithWeekday') })}
+      >
         <View style={layout.tightRow}>
           <IconButton
             icon="remove"

@@ -22,6 +22,9 @@ interface WeekDayListProps {
 /** Limits the pan gesture to the handles, so the rest of each row scrolls the page. */
 const DRAG_AREA = { right: 0, width: HANDLE_WIDTH };
 
+/** The list reports a drop only after this spring ends, so the default would delay it 600 ms. */
+const DROP_SPRING = { mass: 0.2, stiffness: 1200, damping: 30, energyThreshold: 0.01 };
+
 export function WeekDayList({ days, startDate, onMove, onEditDay }: WeekDayListProps): ReactNode {
   // The list clears its drag offsets only when the order changes, which a drop on a done day does
   // not cause. Remounting after each drop covers both cases.
@@ -84,6 +87,7 @@ export function WeekDayList({ days, startDate, onMove, onEditDay }: WeekDayListP
         keyboardShouldPersistTaps="handled"
         activationDistance={4}
         dragHitSlop={DRAG_AREA}
+        animationConfig={DROP_SPRING}
         onDragBegin={handleDragBegin}
         onRelease={() => {
           isHeldRef.current = false;

@@ -7,13 +7,16 @@ import { useTranslation } from 'react-i18next';
 import { DeleteButton } from '../../components/form/DeleteButton';
 import { FormScreen } from '../../components/form/FormScreen';
 import { QueryView } from '../../components/QueryView';
+import { getMonth } from '../../domain/dates';
 import { getStartDate } from '../../domain/startTime';
+import { useAppDispatch } from '../../hooks/useAppStore';
 import { useFormActions } from '../../hooks/useFormActions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRunDeletion } from '../../hooks/useRunDeletion';
 import { useSuccessToast } from '../../hooks/useSuccessToast';
 import { describeGoal } from '../../i18n/descriptions';
 import { useGetRunDateDataQuery, useSaveRunMutation, type RunFormData } from '../../store/runsApi';
+import { revealLogMonth } from '../../store/uiSlice';
 import { EffortFields } from './EffortFields';
 import { JournalFields } from './JournalFields';
 import { RunOptionFields } from './RunOptionFields';
@@ -27,6 +30,7 @@ interface RunEditorProps {
 
 export function RunEditor({ title, data }: RunEditorProps): ReactNode {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const formatters = useFormatters();
   const showSuccess = useSuccessToast();
   const [saveRun] = useSaveRunMutation();
@@ -39,6 +43,7 @@ export function RunEditor({ title, data }: RunEditorProps): ReactNode {
 
   async function handleSave(output: RunFormOutput): Promise<void> {
     const { beatenRecords, achievedGoals, wearAlert } = await saveRun({ ...output, id }).unwrap();
+    if (!data.storedRun) dispatch(revealLogMonth(getMonth(output.startedAt)));
     const [mainRecord, ...otherRecords] = beatenRecords;
     actions.closeForm(
       mainRecord && StackActions.replace('NewRecord', { mainRecord, otherRecords }),

@@ -7,7 +7,7 @@ import { Chip } from '../../components/Chip';
 import { DateTimeChip } from '../../components/form/DateTimeChip';
 import { FieldError } from '../../components/form/FieldError';
 import { layout } from '../../components/layoutStyles';
-import { addDays } from '../../domain/dates';
+import { addDays, type LocalDate } from '../../domain/dates';
 import type { PlanDay } from '../../domain/planDay';
 import {
   getStartDate,
@@ -26,6 +26,11 @@ interface StartTimeFieldProps {
   initialPlanDay: PlanDay | null;
 }
 
+interface WorkoutSelection {
+  planDayId: string;
+  date: LocalDate;
+}
+
 export const StartTimeField = memo(function StartTimeField({
   form,
   initialPlanDay,
@@ -34,24 +39,32 @@ export const StartTimeField = memo(function StartTimeField({
   const { today, formatDate, formatClockTime } = useFormatters();
   const { value: startedAt, error, onChange } = useFormField(form, 'startedAt');
   const planDayField = useFormField(form, 'planDayId');
-  const [hasClearedWorkout, setHasClearedWorkout] = useState(false);
+  const [clearedSelection, setClearedSelection] = useState<WorkoutSelection | null>(null);
   const date = getStartDate(startedAt);
   const presets = [
     { label: t('run.today'), date: today },
     { label: t('run.yesterday'), date: addDays(today, -1) },
   ];
   const unlinkMessage =
-    hasClearedWorkout && planDayField.value === null ? t('run.workoutCleared') : undefined;
+    clearedSelection && planDayField.value === null ? t('run.workoutCleared') : undefined;
   useAnnouncement(unlinkMessage);
+
+  /** Clears a workout that is not on `nextDate`, and selects it again when the date returns. */
+  function updateWorkout(nextDate: LocalDate): void {
+    const planDayId = planDayField.value;
+    const isWorkoutDate = planDayId === initialPlanDay?.id && nextDate === initialPlanDay.date;
+    if (clearedSelection?.date === nextDate) {
+      planDayField.onChange(clearedSelection.planDayId);
+      setClearedSelection(null);
+    } else if (planDayId !== null && !isWorkoutDate) {
+      planDayField.onChange(null);
+      setClearedSelection({ planDayId, date });
+    }
+  }
 
   function changeStartTime(nextStartedAt: StartTime): void {
     const nextDate = getStartDate(nextStartedAt);
-    const isWorkoutDate =
-      planDayField.value === initialPlanDay?.id && nextDate === initialPlanDay.date;
-    if (planDayField.value !== null && nextDate !== date && !isWorkoutDate) {
-      planDayField.onChange(null);
-      setHasClearedWorkout(true);
-    }
+    if (nextDate !== date) updateWorkout(nextDate);
     onChange(nextStartedAt);
     void form.trigger('startedAt');
   }

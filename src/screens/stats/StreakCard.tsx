@@ -25,12 +25,14 @@ export function StreakCard({ stats: { streaks, range, dailyTotals } }: StreakCar
 
   return (
     <Card>
-      <View style={[layout.wrappingRow, styles.header]}>
+      <View style={[layout.wrappingRow, styles.row]}>
         <AppText role="heading" variant="heading" style={styles.title}>
           {t('metrics.streak')}
         </AppText>
-        {renderStreak(t('stats.currentStreak'), streaks.currentDayCount)}
-        {renderStreak(t('stats.longestStreak'), streaks.longestDayCount)}
+        <View style={[layout.wrappingRow, styles.row]}>
+          {renderStreak(t('stats.currentStreak'), streaks.currentDayCount)}
+          {renderStreak(t('stats.longestStreak'), streaks.longestDayCount)}
+        </View>
       </View>
       <StreakGrid range={range} dailyTotals={dailyTotals} />
     </Card>
@@ -38,6 +40,6 @@ export function StreakCard({ stats: { streaks, range, dailyTotals } }: StreakCar
 }
 
 const styles = StyleSheet.create({
-  header: { columnGap: spacing.xl },
+  row: { maxWidth: '100%', columnGap: spacing.xl },
   title: { flexGrow: 1 },
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { DistanceHero } from '../../components/DistanceHero';
@@ -14,6 +15,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGetTodaySummaryQuery, type TodaySummary } from '../../store/todayApi';
+import { spacing, TOAST_HEIGHT } from '../../theme/tokens';
 import { WeekCard } from './WeekCard';
 import { WorkoutCard } from './WorkoutCard';
 
@@ -27,6 +29,7 @@ export function TodayScreen(): ReactNode {
   const navigation = useNavigation();
   const { today, distanceUnit, formatDate, formatNumber, formatPaceValue } = useFormatters();
   const dayPeriod = useAppSelector((state) => getDayPeriod(state.ui.hour));
+  const hasUndoToast = useAppSelector((state) => state.ui.toast?.undoRun !== undefined);
   const query = useGetTodaySummaryQuery(useCalendar());
 
   function renderSummary(summary: TodaySummary): ReactNode {
@@ -61,7 +64,9 @@ export function TodayScreen(): ReactNode {
           />
         )}
         <WeekCard summary={summary} showsDays={hasRuns} />
-        {summary.workout && <WorkoutCard workout={summary.workout} />}
+        {summary.workout && (
+          <WorkoutCard workout={summary.workout} hasRunToday={totals.runCount > 0} />
+        )}
       </>
     );
   }
@@ -77,11 +82,13 @@ export function TodayScreen(): ReactNode {
         </TabHeader>
       }
       footer={
-        <Button
-          icon="add"
-          label={t('run.add')}
-          onPress={() => navigation.navigate('RunForm', {})}
-        />
+        <View style={hasUndoToast && styles.aboveToast}>
+          <Button
+            icon="add"
+            label={t('run.add')}
+            onPress={() => navigation.navigate('RunForm', {})}
+          />
+        </View>
       }
     >
       <QueryView query={query} errorTitle={t('today.loadFailed')}>
@@ -90,3 +97,7 @@ export function TodayScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  aboveToast: { marginBottom: TOAST_HEIGHT + spacing.sm },
+});

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { Caption } from '../../components/Caption';
 import { Card } from '../../components/Card';
 import { DayStatusBadge } from '../../components/DayStatusBadge';
@@ -13,12 +12,17 @@ import { getWeekIndex } from '../../domain/plan';
 import { useFormatters } from '../../hooks/useFormatters';
 import { describeEffort, describeWorkout } from '../../i18n/descriptions';
 import type { TodayWorkout } from '../../store/todayApi';
+import { WorkoutActions } from './WorkoutActions';
 
 interface WorkoutCardProps {
   workout: TodayWorkout;
+  hasRunToday: boolean;
 }
 
-export function WorkoutCard({ workout: { plan, day, run } }: WorkoutCardProps): ReactNode {
+export function WorkoutCard({
+  workout: { plan, day, run },
+  hasRunToday,
+}: WorkoutCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatters = useFormatters();
@@ -43,13 +47,7 @@ export function WorkoutCard({ workout: { plan, day, run } }: WorkoutCardProps): 
         />
       </Touchable>
       {isPending && note !== '' && <Caption numberOfLines={3}>{note}</Caption>}
-      {isPending && !isRestDay && (
-        <Button
-          variant="soft"
-          label={t('plans.logWorkout')}
-          onPress={() => navigation.navigate('RunForm', { planDayId: day.id })}
-        />
-      )}
+      {isPending && !isRestDay && <WorkoutActions day={day} hasRunToday={hasRunToday} />}
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import { listDailySlots } from '../../components/charts/listDailySlots';
 import { QueryView } from '../../components/QueryView';
 import { calculateWeightAxis } from '../../domain/chartAxis';
 import { getRangeEndingOn } from '../../domain/dates';
-import { toDisplayValue } from '../../domain/units';
+import { roundHalfUp, toDisplayValue } from '../../domain/units';
 import type { WeightEntry } from '../../domain/weight';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useListWeightEntriesQuery } from '../../store/weightApi';
@@ -21,12 +21,16 @@ export function WeightChart(): ReactNode {
   const range = getRangeEndingOn(today, DAY_COUNT);
   const query = useListWeightEntriesQuery(range);
 
+  function getDisplayedWeight({ weightG }: WeightEntry): number {
+    return roundHalfUp(toDisplayValue(weightG, weightUnit), 1);
+  }
+
   function describeChange([firstEntry, ...laterEntries]: WeightEntry[]): string {
     const lastEntry = laterEntries.at(-1);
     if (!firstEntry || !lastEntry) return weightUnit;
-    const changeG = lastEntry.weightG - firstEntry.weightG;
-    if (changeG === 0) return t('weight.unchanged');
-    return `${changeG > 0 ? '+' : '−'}${formatWeight(Math.abs(changeG))}`;
+    const change = getDisplayedWeight(lastEntry) - getDisplayedWeight(firstEntry);
+    if (change === 0) return t('weight.unchanged');
+    return `${change > 0 ? '+' : '−'}${formatNumber(Math.abs(change), 'fixed1')} ${weightUnit}`;
   }
 
   return (
