@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '../src/App';
 import { createDeviceServices } from '../src/services/createDeviceServices';
@@ -10,6 +11,9 @@ import { DialogHost } from './browser/DialogHost';
 
 const isBrowser = Platform.OS === 'web';
 const services = isBrowser ? createBrowserServices() : createDeviceServices();
+
+// On by default on a phone. Without it, a browser lays out and paints every inactive tab.
+if (isBrowser) enableScreens();
 
 function DevelopmentApp(): ReactNode {
   return (
