@@ -49,6 +49,16 @@ export async function findPlanDay(
   return id === null ? null : database.getFirstAsync<ScheduledDay>(SELECT_DAY_BY_ID, [id]);
 }
 
+export function findActivePlanDay(
+  database: Database,
+  date: LocalDate,
+): Promise<ScheduledDay | null> {
+  return database.getFirstAsync<ScheduledDay>(
+    `${SELECT_DAYS} WHERE planDays.date = ? AND plans.status = 'active'`,
+    [date],
+  );
+}
+
 export function listPlanDays(database: Database, planId: string): Promise<ScheduledDay[]> {
   return database.getAllAsync<ScheduledDay>(
     `${SELECT_DAYS} WHERE planId = ? ORDER BY planDays.date`,

@@ -38,7 +38,7 @@ export function upsertPlans(database: Database, plans: Plan[]): Promise<void> {
   return upsertRows(database, PLANS_TABLE, plans);
 }
 
-async function setStatus(database: Database, id: string, status: PlanStatus): Promise<void> {
+async function setPlanStatus(database: Database, id: string, status: PlanStatus): Promise<void> {
   await database.runAsync('UPDATE plans SET status = ? WHERE id = ?', [status, id]);
 }
 
@@ -53,7 +53,7 @@ export async function refreshActivePlan(database: Database): Promise<boolean> {
   const today = getToday();
   const missedCount = await markMissedDays(database, plan.id, today);
   const hasEnded = getPlanRange(plan).endDate < today;
-  if (hasEnded) await setStatus(database, plan.id, 'completed');
+  if (hasEnded) await setPlanStatus(database, plan.id, 'completed');
   return hasEnded || missedCount > 0;
 }
 
@@ -82,12 +82,12 @@ export async function savePlan(database: Database, draft: PlanDraft): Promise<Pl
 export async function activatePlan(database: Database, id: string): Promise<void> {
   const activePlan = await findActivePlan(database);
   if (activePlan) await archivePlan(database, activePlan.id);
-  await setStatus(database, id, 'active');
+  await setPlanStatus(database, id, 'active');
   await refreshActivePlan(database);
 }
 
 export function archivePlan(database: Database, id: string): Promise<void> {
-  return setStatus(database, id, 'archived');
+  return setPlanStatus(database, id, 'archived');
 }
 
 /** Foreign keys delete the plan's days and clear `planDayId` on its runs. */

@@ -8,15 +8,22 @@ async function getRecordsOf(...runs) {
   return getPersonalRecords(await createTestDatabase({ runs }));
 }
 
-test('runs on one date are summed into one day', async () => {
-  const database = await createTestDatabase({
-    runs: [buildRun(TODAY), buildRun(TODAY, { distanceM: 8000 })],
+describe('two runs on one date', () => {
+  const runs = [buildRun(TODAY), buildRun(TODAY, { distanceM: 8000 })];
+
+  test('are summed into one day', async () => {
+    const database = await createTestDatabase({ runs });
+
+    expect(await listDailyTotals(database, SUPPORTED_DATES)).toMatchObject([
+      { runCount: 2, distanceM: 13_000 },
+    ]);
   });
 
-  expect(await listDailyTotals(database, SUPPORTED_DATES)).toMatchObject([
-    { runCount: 2, distanceM: 13_000 },
-  ]);
-  expect(await getStreaks(database, TODAY)).toEqual({ currentDayCount: 1, longestDayCount: 1 });
+  test('are one day of a streak', async () => {
+    const database = await createTestDatabase({ runs });
+
+    expect(await getStreaks(database, TODAY)).toEqual({ currentDayCount: 1, longestDayCount: 1 });
+  });
 });
 
 test('a streak continues across a clock change in New York', async () => {

@@ -42,7 +42,6 @@ export const runSchema = z
   .refine((run) => !run.caloriesManual || run.calories <= CALORIES.max, { path: ['calories'] });
 
 export type Run = z.infer<typeof runSchema>;
-export type Feel = (typeof FEELS)[number];
 
 /** The values that the runner chooses when adding or editing a run. */
 export interface RunDraft extends Pick<

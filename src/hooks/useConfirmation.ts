@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import type { ConfirmationRequest } from '../services/Services';
 import { useServices } from './useServices';
 
-type Question = Pick<ConfirmationRequest, 'title' | 'message' | 'confirmLabel'> &
+type ConfirmationOptions = Pick<ConfirmationRequest, 'title' | 'message' | 'confirmLabel'> &
   Partial<ConfirmationRequest>;
 
 /** Returns a function that opens the system's dialog, by default for a destructive action. */
-export function useConfirmation(): (question: Question) => Promise<boolean> {
+export function useConfirmation(): (options: ConfirmationOptions) => Promise<boolean> {
   const { t } = useTranslation();
   const { requestConfirmation } = useServices();
-  return (question) =>
-    requestConfirmation({ cancelLabel: t('common.cancel'), isDestructive: true, ...question });
+  return (options) =>
+    requestConfirmation({ cancelLabel: t('common.cancel'), isDestructive: true, ...options });
 }

@@ -1,8 +1,10 @@
 import type { TFunction } from 'i18next';
 
+import type { LocalDate } from '../domain/dates';
 import { formatDuration } from '../domain/duration';
 import type { GearUsage } from '../domain/gear';
 import type { GoalDraft } from '../domain/goal';
+import { getWeekIndex, type Plan } from '../domain/plan';
 import type { Workout } from '../domain/planDay';
 import { findRace, RACE_DISTANCE_M } from '../domain/races';
 import { calculateRaceTime, type RecordKind } from '../domain/records';
@@ -29,6 +31,10 @@ export function describeGoal(goal: GoalDraft, t: TFunction, formatters: Formatte
   return t(`goals.titles.${goal.kind}`, {
     distance: formatters.formatDistance(goal.target, 'max2'),
   });
+}
+
+export function describePlanWeek(plan: Plan, date: LocalDate, t: TFunction): string {
+  return t('plans.weekOfTotal', { week: getWeekIndex(plan, date) + 1, total: plan.weeks });
 }
 
 function formatTargetDuration(durationS: number): string {

@@ -1,9 +1,9 @@
 import type { Database } from '../database/Database';
 import {
+  findActivePlanDay,
   findPlanDay,
   linkRun,
   listPlanDays,
-  listPlanDaysByDate,
   markPlanDay,
   resetPlanDay,
 } from '../database/planDayRepository';
@@ -26,7 +26,7 @@ import { api, defineRead, defineWrite } from './api';
 export interface PlanOverview {
   plans: PlanSummary[];
   /** Today's day of the active plan. */
-  currentDay: ScheduledDay | undefined;
+  currentDay: ScheduledDay | null;
 }
 
 export interface PlanDetail {
@@ -42,10 +42,9 @@ export interface PlanDayDetail {
 }
 
 async function getPlanOverview(database: Database, today: LocalDate): Promise<PlanOverview> {
-  const days = await listPlanDaysByDate(database, today);
   return {
     plans: await listPlans(database),
-    currentDay: days.find((day) => day.planStatus === 'active'),
+    currentDay: await findActivePlanDay(database, today),
   };
 }
 

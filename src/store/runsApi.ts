@@ -35,7 +35,6 @@ export interface RunFormData {
 
 /** The run form's data that depends on the selected date. */
 export interface RunDateData {
-  date: LocalDate;
   weightG: number | undefined;
   openWorkouts: ScheduledDay[];
 }
@@ -66,7 +65,6 @@ async function getRunDateData(database: Database, date: LocalDate): Promise<RunD
   const weightEntry = await findLatestWeightEntry(database, date);
   const planDays = await listPlanDaysByDate(database, date);
   return {
-    date,
     weightG: weightEntry?.weightG,
     openWorkouts: planDays.filter((day) => canLogWorkout(day, date)),
   };

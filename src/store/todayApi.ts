@@ -1,6 +1,6 @@
 import type { Database } from '../database/Database';
 import { findCurrentWeeklyGoal, getGoalProgress } from '../database/goalRepository';
-import { listPlanDaysByDate } from '../database/planDayRepository';
+import { findActivePlanDay } from '../database/planDayRepository';
 import { findActivePlan } from '../database/planRepository';
 import { findRun } from '../database/runRepository';
 import { getStreaks, listDailyTotals } from '../database/runStatistics';
@@ -33,7 +33,7 @@ async function findTodayWorkout(
 ): Promise<TodayWorkout | null> {
   const plan = await findActivePlan(database);
   if (plan === null) return null;
-  const day = (await listPlanDaysByDate(database, today)).find(({ planId }) => planId === plan.id);
+  const day = await findActivePlanDay(database, today);
   return day ? { plan, day, run: await findRun(database, day.runId) } : null;
 }
 

@@ -35,7 +35,7 @@ test('the limits are stated in the runner’s unit', async () => {
 test.each([
   [true, 70_000],
   [false, 68_492],
-])('answering %s to the overwrite question leaves %i g', async (isConfirmed, weightG) => {
+])('answering %s to the overwrite confirmation leaves %i g', async (isConfirmed, weightG) => {
   const { services, listEntries } = await renderWeight([entry]);
   services.requestConfirmation.mockResolvedValue(isConfirmed);
   await saveWeight('70');

@@ -25,7 +25,7 @@ export function GoalsScreen({ navigation }: ScreenProps<'Goals'>): ReactNode {
   const openGoals = goals.filter(({ goal }) => !hasGoalEnded(goal, calendar.today));
   const endedGoals = goals.filter(({ goal }) => hasGoalEnded(goal, calendar.today));
   const hasMarker = goals.some(
-    (goal) => calculateExpectedProgress(goal, calendar.today) !== undefined,
+    (progress) => calculateExpectedProgress(progress, calendar.today) !== undefined,
   );
 
   function openNewGoalForm(): void {

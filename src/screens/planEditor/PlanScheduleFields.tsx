@@ -54,12 +54,12 @@ export function PlanScheduleFields({
   async function changeWeekCount(nextWeekCount: number): Promise<void> {
     const nextDays = resizeDays(days, nextWeekCount, randomUUID);
     const count = countDiscardedWorkouts(days, nextDays);
-    const question = {
+    const confirmationOptions = {
       title: t('plans.shortenTitle'),
       message: t('plans.shortenMessage', { count }),
       confirmLabel: t('plans.shortenConfirm'),
     };
-    if (count === 0 || (await requestConfirmation(question))) onDaysChange(nextDays);
+    if (count === 0 || (await requestConfirmation(confirmationOptions))) onDaysChange(nextDays);
   }
 
   return (

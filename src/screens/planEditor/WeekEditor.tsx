@@ -56,12 +56,12 @@ export function WeekEditor({
   async function copyToLaterWeeks(): Promise<void> {
     const nextDays = copyWeekForward(days, weekIndex);
     const count = countDiscardedWorkouts(days, nextDays);
-    const question = {
+    const confirmationOptions = {
       title: t('plans.copyTitle'),
       message: t('plans.copyMessage', { count }),
       confirmLabel: t('common.overwrite'),
     };
-    if (count > 0 && !(await requestConfirmation(question))) return;
+    if (count > 0 && !(await requestConfirmation(confirmationOptions))) return;
     onDaysChange(nextDays);
     showSuccess(t('plans.copied', { count: weekCount - weekIndex - 1 }));
   }

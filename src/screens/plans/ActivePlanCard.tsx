@@ -6,16 +6,16 @@ import { AppText } from '../../components/AppText';
 import { Caption } from '../../components/Caption';
 import { HeroCard } from '../../components/HeroCard';
 import { layout } from '../../components/layoutStyles';
-import { getPlanRange, getWeekIndex, type PlanSummary } from '../../domain/plan';
+import { getPlanRange, type PlanSummary } from '../../domain/plan';
 import type { PlanDay } from '../../domain/planDay';
 import { useFormatters } from '../../hooks/useFormatters';
-import { describeWorkout } from '../../i18n/descriptions';
+import { describePlanWeek, describeWorkout } from '../../i18n/descriptions';
 import { spacing } from '../../theme/tokens';
 import { PlanCompletion } from './PlanCompletion';
 
 interface ActivePlanCardProps {
   plan: PlanSummary;
-  currentDay: PlanDay | undefined;
+  currentDay: PlanDay | null;
 }
 
 export function ActivePlanCard({ plan, currentDay }: ActivePlanCardProps): ReactNode {
@@ -25,7 +25,7 @@ export function ActivePlanCard({ plan, currentDay }: ActivePlanCardProps): React
   const position =
     today < plan.startDate
       ? t('plans.startsOn', { date: formatDate(plan.startDate, 'short') })
-      : t('plans.weekOfTotal', { week: getWeekIndex(plan, today) + 1, total: plan.weeks });
+      : describePlanWeek(plan, today, t);
 
   return (
     <HeroCard overline={`${t('plans.statuses.active')} · ${position}`}>

@@ -47,7 +47,7 @@ export function PlansScreen(): ReactNode {
           {activePlan && plan === otherPlans[0] && <SectionHeader title={t('plans.otherPlans')} />}
           <Touchable onPress={() => navigation.navigate('PlanDetail', { planId: plan.id })}>
             {plan === activePlan ? (
-              <ActivePlanCard plan={plan} currentDay={query.data?.currentDay} />
+              <ActivePlanCard plan={plan} currentDay={query.data?.currentDay ?? null} />
             ) : (
               <PlanCard plan={plan} />
             )}

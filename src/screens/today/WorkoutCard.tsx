@@ -8,9 +8,8 @@ import { DayStatusBadge } from '../../components/DayStatusBadge';
 import { WORKOUT_APPEARANCE } from '../../components/iconAppearances';
 import { ItemSummary } from '../../components/ItemSummary';
 import { Touchable } from '../../components/Touchable';
-import { getWeekIndex } from '../../domain/plan';
 import { useFormatters } from '../../hooks/useFormatters';
-import { describeEffort, describeWorkout } from '../../i18n/descriptions';
+import { describeEffort, describePlanWeek, describeWorkout } from '../../i18n/descriptions';
 import type { TodayWorkout } from '../../store/todayApi';
 import { WorkoutActions } from './WorkoutActions';
 
@@ -27,10 +26,7 @@ export function WorkoutCard({
   const navigation = useNavigation();
   const formatters = useFormatters();
   const isRestDay = day.type === 'rest';
-  const weekText = t('plans.weekOfTotal', {
-    week: getWeekIndex(plan, day.date) + 1,
-    total: plan.weeks,
-  });
+  const weekText = describePlanWeek(plan, day.date, t);
   const note = day.note || (isRestDay ? t('today.restMessage') : '');
   const isPending = day.status === 'pending';
   const planText = isPending ? `${plan.name} · ${weekText}` : plan.name;
